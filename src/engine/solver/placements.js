@@ -1,0 +1,89 @@
+// A placement brings one piece home without disturbing a placed one. It consists of insertions: an
+// optional top-layer turn followed by an algorithm that exchanges the content of one slot.
+import {CORNER_SLOTS, EDGE_SLOTS} from '../cube';
+import {listAlgorithmSequences} from './algorithms';
+import {measureMoves} from './beamSearch';
+import {FRONT_FACES} from './frontFaces';
+import {
+  HOME_LOCATIONS,
+  getDestinations,
+  getSlotStage,
+  listStagePieceIndexes,
+  moveLocations,
+} from './locations';
+import {TOP_LAYER_SEQUENCES, convertViewMoves} from './solution';
+
+/** Placements that cost at most this much more than the cheapest are kept as alternatives. */
+const MAX_EXTRA_COST = 1;
+
+function listInsertions(stage) {
+  const viewSequences = listAlgorithmSequences(stage).flatMap(algorithmMoves =>
+    [[], ...TOP_LAYER_SEQUENCES].map(setupMoves => [...setupMoves, ...algorithmMoves]),
+  );
+  return FRONT_FACES.flatMap(frontFace =>
+    viewSequences.map(viewMoves => {
+      const moves = convertViewMoves(viewMoves, frontFace);
+      return {moves, destinations: getDestinations(moves)};
+    }),
+  );
+}
+
+/** Returns every list of the fewest `insertions` that leads from `location` to `homeLocation`. */
+function findInsertionChains(location, homeLocation, insertions) {
+  const stage = getSlotStage(homeLocation);
+  let paths = [{location, chain: []}];
+  while (!paths.some(path => path.location === homeLocation)) {
+    paths = paths.flatMap(path => {
+      // Only the slot that holds the piece and its home slot are known to hold no placed piece.
+      const slotLocation = getSlotStage(path.location) === stage ? path.location : homeLocation;
+      return insertions
+        .filter(({destinations}) => destinations[slotLocation] !== slotLocation)
+        .map(insertion => ({
+          location: insertion.destinations[path.location],
+          chain: [...path.chain, insertion],
+        }));
+    });
+  }
+  return paths.filter(path => path.location === homeLocation).map(path => path.chain);
+}
+
+function createPlacement(chain, stage, targetStickerIndex) {
+  const moves = chain
+    .flatMap(insertion => insertion.moves)
+    .map(move => ({...move, stage, targetStickerIndex}));
+  const destinations = chain.map(insertion => insertion.destinations).reduce(moveLocations);
+  return {moves, destinations, ...measureMoves(moves, FRONT_FACES)};
+}
+
+function listPlacements(location, homeLocation, insertions) {
+  if (location === homeLocation) {
+    return [];
+  }
+  const stage = getSlotStage(homeLocation);
+  const placements = findInsertionChains(location, homeLocation, insertions).map(chain =>
+    createPlacement(chain, stage, homeLocation),
+  );
+  const minCost = Math.min(...placements.map(({cost}) => cost));
+  return placements.filter(({cost}) => cost <= minCost + MAX_EXTRA_COST);
+}
+
+/** Returns where the piece of `homeLocation` can be once the stages before its own are complete. */
+function listPossibleLocations(homeLocation) {
+  const openStages = [getSlotStage(homeLocation), 'solved'];
+  return [CORNER_SLOTS.flat(), EDGE_SLOTS.flat()]
+    .find(locations => locations.includes(homeLocation))
+    .filter(location => openStages.includes(getSlotStage(location)));
+}
+
+/** Returns `{pieceIndex, placementsByLocation}` for each piece of `stage`. */
+export function createPlacementTable(stage) {
+  const insertions = listInsertions(stage);
+  return listStagePieceIndexes(stage).map(pieceIndex => {
+    const homeLocation = HOME_LOCATIONS[pieceIndex];
+    const placementsByLocation = [];
+    for (const location of listPossibleLocations(homeLocation)) {
+      placementsByLocation[location] = listPlacements(location, homeLocation, insertions);
+    }
+    return {pieceIndex, placementsByLocation};
+  });
+}

@@ -1,0 +1,61 @@
+import {isStageComplete} from '../cube';
+import {FRONT_FACES} from './frontFaces';
+import {findShortestRoute, getRouteMoves} from './shortSearch';
+import {assignStages, createSolution, listSolutionStates} from './solution';
+import {solveHeldCube} from './solveCube';
+
+function findRejoinRoute(solution, stickers) {
+  // A state that occurs twice keeps its last entry, which has the shorter ending.
+  const endings = new Map(
+    listSolutionStates(solution).map((state, index) => [state, solution.moves.slice(index)]),
+  );
+  return findShortestRoute(stickers, endings);
+}
+
+/**
+ * Returns the fewest moves from `stickers` to the end of `solution`: at most two `{face, turns}`
+ * that reach one of its states, then its own moves from there. Returns null when none is in reach.
+ */
+export function findRejoinMoves(solution, stickers) {
+  const route = findRejoinRoute(solution, stickers);
+  return route && getRouteMoves(route);
+}
+
+function listHeldFrontFaces({moves, currentIndex}) {
+  if (currentIndex === undefined) {
+    return FRONT_FACES;
+  }
+  const frontFace = moves[Math.max(currentIndex - 1, 0)]?.frontFace;
+  return frontFace ? [frontFace] : FRONT_FACES;
+}
+
+/** Returns the moves of `route`, each with a `stage`, and a `frontFace` only where it is fixed. */
+function annotateRoute(route, solution, stickers) {
+  if (!solution.moves.every(move => move.stage)) {
+    return assignStages(stickers, getRouteMoves(route));
+  }
+  // The approach finishes the stage of the move before the rejoin point, unless that is complete.
+  const previousMove = solution.moves[solution.moves.length - route.ending.length - 1];
+  const isPreviousStageOpen = previousMove && !isStageComplete(stickers, previousMove.stage);
+  const adjacentMove = isPreviousStageOpen ? previousMove : route.ending[0];
+  const {stage, targetStickerIndex} = adjacentMove ?? {stage: 'solved'};
+  return [
+    ...route.approach.map(move => ({...move, stage, targetStickerIndex})),
+    ...route.ending.map(move => (move.stage === 'cross' ? {...move, frontFace: null} : move)),
+  ];
+}
+
+/**
+ * Returns a solution from `stickers`: the shorter of rejoining `solution` and solving again, and
+ * rejoining on a tie. With `solution.currentIndex`, the number of moves applied, it starts from
+ * the `frontFace` held at that step where it can. Throws on an invalid cube.
+ */
+export function recoverSolution(solution, stickers) {
+  const heldFrontFaces = listHeldFrontFaces(solution);
+  const newSolution = solveHeldCube(stickers, heldFrontFaces);
+  const route = findRejoinRoute(solution, stickers);
+  if (!route || getRouteMoves(route).length > newSolution.moves.length) {
+    return newSolution;
+  }
+  return createSolution(stickers, annotateRoute(route, solution, stickers), heldFrontFaces);
+}

@@ -1,0 +1,21 @@
+import {searchPlacements} from './beamSearch';
+import {HOME_LOCATIONS, listStagePieceIndexes} from './locations';
+import {memoizeValue} from './memoize';
+import {createPlacementTable} from './placements';
+
+const BEAM_WIDTH = 100;
+export const ESTIMATED_EDGE_COST = 7;
+
+const EDGE_INDEXES = listStagePieceIndexes('secondLayer');
+
+const getPlacementTable = memoizeValue(() => createPlacementTable('secondLayer'));
+
+function estimateRemainingCost(locations) {
+  const unplacedIndexes = EDGE_INDEXES.filter(index => locations[index] !== HOME_LOCATIONS[index]);
+  return unplacedIndexes.length * ESTIMATED_EDGE_COST;
+}
+
+/** Extends `nodes`, whose first layer is complete, to nodes whose second layer is complete. */
+export function solveSecondLayer(nodes) {
+  return searchPlacements(nodes, getPlacementTable(), BEAM_WIDTH, estimateRemainingCost);
+}
