@@ -1,0 +1,13 @@
+import {mapColors} from './colorSpace';
+
+// Far beyond any measured distance, but finite, so that ten corrections to one color still solve.
+const EXCLUDED_DISTANCE = 100;
+
+/** Returns `distances` with each sample in `corrections` (sample index to color name) pinned. */
+export function applyCorrections(distances, corrections) {
+  return distances.map((measured, index) =>
+    corrections[index]
+      ? mapColors(colorName => (colorName === corrections[index] ? 0 : EXCLUDED_DISTANCE))
+      : measured,
+  );
+}
