@@ -14,8 +14,8 @@ export const ALGORITHMS = [
   createAlgorithm('cornerInsert', 'firstLayer', "R U R'", ['mirror', 'inverse', 'mirrorInverse']),
   createAlgorithm('edgeInsert', 'secondLayer', "R U' R' U' F' U F", ['mirror']),
   createAlgorithm('topCross', 'topCross', "F R U R' U' F'", ['inverse']),
-  createAlgorithm('sune', 'solved', "R U R' U R U2 R'", ['mirror']),
-  createAlgorithm('cornerCycle', 'solved', "R U' L' U R' U' L", ['mirror']),
+  createAlgorithm('sune', 'solved', "R U R' U R U2 R'", []),
+  createAlgorithm('cornerCycle', 'solved', "R U' L' U R' U' L", []),
 ];
 
 function mirrorMoves(moves) {

@@ -19,46 +19,61 @@ export function listPathMoves(node) {
   return node.parent ? [...listPathMoves(node.parent), ...node.moves] : node.moves;
 }
 
-function createChildNode(parent, {moves, cost, destinations, frontFaces}) {
-  const rotationCost = parent.frontFaces.includes(moves[0].frontFace) ? 0 : ROTATION_COST;
+/** Returns `{parent, placement, cost}` for each way to place one more piece after `parent`. */
+function listCandidates(parent, placementTable) {
+  const candidates = [];
+  for (const {pieceIndex, placementsByLocation} of placementTable) {
+    for (const placement of placementsByLocation[parent.locations[pieceIndex]]) {
+      const needsRotation = !parent.frontFaces.includes(placement.moves[0].frontFace);
+      const cost = parent.cost + placement.cost + (needsRotation ? ROTATION_COST : 0);
+      candidates.push({parent, placement, cost});
+    }
+  }
+  return candidates;
+}
+
+// A bucket sort: without a JIT, sorting with a comparator is several times slower.
+function selectBestCandidates(candidates, beamWidth, estimateRemainingCost) {
+  const candidatesByScore = [];
+  for (const candidate of candidates) {
+    const {parent, placement, cost} = candidate;
+    const score = cost + estimateRemainingCost(parent.locations, placement.destinations);
+    candidatesByScore[score] ??= [];
+    candidatesByScore[score].push(candidate);
+  }
+  return candidatesByScore.flat().slice(0, beamWidth);
+}
+
+function createChildNode({parent, placement, cost}) {
+  const {moves, destinations, frontFaces} = placement;
   return {
     parent,
     moves,
-    cost: parent.cost + rotationCost + cost,
+    cost,
     locations: moveLocations(parent.locations, destinations),
     frontFaces,
   };
 }
 
-/** Returns a child for each way to place one more piece, or `node` itself when all are placed. */
-function expandNode(node, placementTable) {
-  const children = [];
-  for (const {pieceIndex, placementsByLocation} of placementTable) {
-    for (const placement of placementsByLocation[node.locations[pieceIndex]]) {
-      children.push(createChildNode(node, placement));
-    }
-  }
-  return children.length > 0 ? children : [node];
-}
-
-// A bucket sort: without a JIT, sorting with a comparator takes longer than the search itself.
-function selectBestNodes(nodes, beamWidth, estimateRemainingCost) {
-  const nodesByScore = [];
-  for (const node of nodes) {
-    const score = Math.round(node.cost + estimateRemainingCost(node.locations));
-    nodesByScore[score] ??= [];
-    nodesByScore[score].push(node);
-  }
-  return nodesByScore.flat().slice(0, beamWidth);
-}
-
-/** Places every piece of `placementTable`, one per round, extending the best `beamWidth` nodes. */
+/**
+ * Extends `startNodes` by one piece per round, keeping the best `beamWidth` of each round, and
+ * returns the nodes in which every piece of `placementTable` is placed.
+ * `estimateRemainingCost(locations, destinations)` returns an integer for the cube that results
+ * from moving `locations` to `destinations`, so that only the candidates that are kept are moved.
+ */
 export function searchPlacements(startNodes, placementTable, beamWidth, estimateRemainingCost) {
+  const completeNodes = [];
   let nodes = startNodes;
-  for (let round = 0; round < placementTable.length; round++) {
-    nodes = selectBestNodes(nodes, beamWidth, estimateRemainingCost).flatMap(node =>
-      expandNode(node, placementTable),
-    );
+  while (nodes.length > 0) {
+    const candidates = [];
+    for (const node of nodes) {
+      const nodeCandidates = listCandidates(node, placementTable);
+      if (nodeCandidates.length === 0) {
+        completeNodes.push(node);
+      }
+      candidates.push(...nodeCandidates);
+    }
+    nodes = selectBestCandidates(candidates, beamWidth, estimateRemainingCost).map(createChildNode);
   }
-  return nodes;
+  return completeNodes;
 }

@@ -10,7 +10,7 @@ import {
 import {HOME_LOCATIONS, getDestinations, listStagePieceIndexes, moveLocations} from './locations';
 import {memoizeValue} from './memoize';
 
-const CANDIDATE_COUNT = 50;
+const CANDIDATE_COUNT = 100;
 const TABLE_DEPTH = 5;
 
 /** Every cross can be solved in this many moves. */

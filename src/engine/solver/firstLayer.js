@@ -1,19 +1,22 @@
-import {FACE_FRAMES, STICKER_GEOMETRY, addVectors} from '../cube';
+// Placing a corner also replaces the edge above it. The estimate therefore scores each corner
+// together with that edge, which steers the search toward placements that bring both home and so
+// save a whole second-layer algorithm.
+import {FACE_FRAMES, STICKER_GEOMETRY, STICKER_INDEXES, addVectors} from '../cube';
 import {searchPlacements} from './beamSearch';
-import {HOME_LOCATIONS, listStagePieceIndexes} from './locations';
+import {HOME_LOCATIONS} from './locations';
 import {memoizeValue} from './memoize';
 import {createPlacementTable} from './placements';
 import {ESTIMATED_EDGE_COST} from './secondLayer';
 
 const BEAM_WIDTH = 50;
-const ESTIMATED_CORNER_COST = 3;
 
-const SLOT_PAIRS = listStagePieceIndexes('firstLayer').map(cornerIndex => ({
-  cornerIndex,
-  edgeIndex: findPieceIndexAbove(cornerIndex),
-}));
+/** The estimated cost of a corner and its edge when no placement brings both home. */
+const ESTIMATED_PAIR_COST = 10;
 
-const getPlacementTable = memoizeValue(() => createPlacementTable('firstLayer'));
+const getFirstLayerTables = memoizeValue(() => {
+  const placementTable = createPlacementTable('firstLayer');
+  return {placementTable, pairTables: placementTable.map(createPairTable)};
+});
 
 function findPieceIndexAbove(pieceIndex) {
   const positions = HOME_LOCATIONS.map(location => STICKER_GEOMETRY[location].position);
@@ -21,21 +24,40 @@ function findPieceIndexAbove(pieceIndex) {
   return positions.findIndex(position => position.join() === positionAbove.join());
 }
 
-// Placing a corner also replaces the edge above it. Counting that edge steers the search toward
-// placements that bring the right edge along, which saves a whole second-layer algorithm.
-function estimateRemainingCost(locations) {
+function estimatePairCost(cornerPlacements, edgeLocation, edgeHomeLocation) {
+  const isCornerPlaced = cornerPlacements.length === 0;
+  if (isCornerPlaced) {
+    return edgeLocation === edgeHomeLocation ? 0 : ESTIMATED_EDGE_COST;
+  }
+  const pairPlacements = cornerPlacements.filter(
+    ({destinations}) => destinations[edgeLocation] === edgeHomeLocation,
+  );
+  return Math.min(ESTIMATED_PAIR_COST, ...pairPlacements.map(({cost}) => cost));
+}
+
+/** Returns the estimated `costs` of one pair, by corner location and then by edge location. */
+function createPairTable({pieceIndex: cornerIndex, placementsByLocation}) {
+  const edgeIndex = findPieceIndexAbove(cornerIndex);
+  const costs = placementsByLocation.map(cornerPlacements =>
+    STICKER_INDEXES.map(edgeLocation =>
+      estimatePairCost(cornerPlacements, edgeLocation, HOME_LOCATIONS[edgeIndex]),
+    ),
+  );
+  return {cornerIndex, edgeIndex, costs};
+}
+
+function estimateRemainingCost(locations, destinations) {
+  const {pairTables} = getFirstLayerTables();
   let cost = 0;
-  for (const {cornerIndex, edgeIndex} of SLOT_PAIRS) {
-    if (locations[cornerIndex] !== HOME_LOCATIONS[cornerIndex]) {
-      cost += ESTIMATED_CORNER_COST + ESTIMATED_EDGE_COST;
-    } else if (locations[edgeIndex] !== HOME_LOCATIONS[edgeIndex]) {
-      cost += ESTIMATED_EDGE_COST;
-    }
+  for (let index = 0; index < pairTables.length; index++) {
+    const {cornerIndex, edgeIndex, costs} = pairTables[index];
+    cost += costs[destinations[locations[cornerIndex]]][destinations[locations[edgeIndex]]];
   }
   return cost;
 }
 
 /** Extends `nodes`, whose cross is complete, to nodes whose first layer is complete. */
 export function solveFirstLayer(nodes) {
-  return searchPlacements(nodes, getPlacementTable(), BEAM_WIDTH, estimateRemainingCost);
+  const {placementTable} = getFirstLayerTables();
+  return searchPlacements(nodes, placementTable, BEAM_WIDTH, estimateRemainingCost);
 }

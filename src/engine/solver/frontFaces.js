@@ -41,3 +41,8 @@ export function assignFrontFaces(moves, initialFrontFaces) {
   );
   return moves.map((move, index) => ({...move, frontFace: frontFaces[index]}));
 }
+
+/** Returns the number of cube rotations between the `moves` of a solution. */
+export function countFrontFaceChanges(moves) {
+  return listFrontFaceRuns(moves, FRONT_FACES).length - 1;
+}

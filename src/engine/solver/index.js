@@ -1,4 +1,5 @@
 export {ALGORITHMS} from './algorithms';
+export {getGuideOrientation} from './frontFaces';
 export {listIncorrectMoves} from './incorrectMoves';
 export {findRejoinMoves, recoverSolution} from './recovery';
 export {solveCube} from './solveCube';

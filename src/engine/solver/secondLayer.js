@@ -3,15 +3,17 @@ import {HOME_LOCATIONS, listStagePieceIndexes} from './locations';
 import {memoizeValue} from './memoize';
 import {createPlacementTable} from './placements';
 
-const BEAM_WIDTH = 100;
-export const ESTIMATED_EDGE_COST = 7;
+const BEAM_WIDTH = 50;
+export const ESTIMATED_EDGE_COST = 8;
 
 const EDGE_INDEXES = listStagePieceIndexes('secondLayer');
 
 const getPlacementTable = memoizeValue(() => createPlacementTable('secondLayer'));
 
-function estimateRemainingCost(locations) {
-  const unplacedIndexes = EDGE_INDEXES.filter(index => locations[index] !== HOME_LOCATIONS[index]);
+function estimateRemainingCost(locations, destinations) {
+  const unplacedIndexes = EDGE_INDEXES.filter(
+    index => destinations[locations[index]] !== HOME_LOCATIONS[index],
+  );
   return unplacedIndexes.length * ESTIMATED_EDGE_COST;
 }
 
