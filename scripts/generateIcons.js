@@ -7,7 +7,7 @@ const {renderCube} = require('./icon/renderCube');
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../src/assets/icons');
 const ICON_SIZE_PX = 1024;
-const RENDER_SIZE_PX = 2048;
+const RENDER_SIZE_PX = 4096;
 // Android guarantees only a circle of 66 dp in the 108 dp of an adaptive icon layer.
 const ADAPTIVE_CUBE_SIZE_PX = Math.floor((ICON_SIZE_PX * 64) / 108);
 const STORE_CUBE_SIZE_PX = 1000;

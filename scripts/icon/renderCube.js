@@ -4,7 +4,7 @@ const {clamp, getDistance, getMaterial} = require('./cubeModel');
 const CHANNEL_COUNT = 4;
 const BOUNDING_RADIUS = 2.65;
 const SURFACE_TOLERANCE = 0.0008;
-const OCCLUSION_PROBE_DISTANCE = 0.35;
+const OCCLUSION_PROBE_DISTANCE = 0.2;
 const OPAQUE_WHITE = [255, 255, 255, 255];
 // Per-channel gain of a surface that faces away from the light; a warm shade keeps yellow clean.
 const SHADE_GAIN = [0.8, 0.68, 0.72];
