@@ -14,15 +14,15 @@ export const ALGORITHMS = [
   createAlgorithm('cornerInsert', 'firstLayer', "R U R'", ['mirror', 'inverse', 'mirrorInverse']),
   createAlgorithm('edgeInsert', 'secondLayer', "R U' R' U' F' U F", ['mirror']),
   createAlgorithm('topCross', 'topCross', "F R U R' U' F'", ['inverse']),
-  createAlgorithm('sune', 'solved', "R U R' U R U2 R'", []),
-  createAlgorithm('cornerCycle', 'solved', "R U' L' U R' U' L", []),
+  createAlgorithm('sune', 'solved', "R U R' U R U2 R'"),
+  createAlgorithm('cornerCycle', 'solved', "R U' L' U R' U' L"),
 ];
 
 function mirrorMoves(moves) {
   return moves.map(move => invertMove({...move, face: MIRRORED_FACES[move.face] ?? move.face}));
 }
 
-function createAlgorithm(id, stage, notation, derivedVariantIds) {
+function createAlgorithm(id, stage, notation, derivedVariantIds = []) {
   const variants = ['base', ...derivedVariantIds].map(variantId => ({
     id: variantId,
     moves: VARIANT_TRANSFORMS[variantId](parseMoves(notation)),

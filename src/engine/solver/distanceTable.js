@@ -1,10 +1,10 @@
-// A distance table holds the number of moves that solves each arrangement of some pieces. The pieces
+// A distance table holds the move count that solves each arrangement of some pieces. The pieces
 // form two groups: the arrangement of one selects the row, and that of the other the column. A move
 // changes the row and the column independently, so its transition tables stay small.
 import {STICKER_COUNT, invertMoves} from '../cube';
 import {HOME_LOCATIONS, getDestinations, moveLocations} from './locations';
 
-const UNKNOWN_DISTANCE = 255;
+export const UNKNOWN_DISTANCE = 255;
 
 function getArrangementKey(arrangement) {
   return arrangement.reduce((key, location) => key * STICKER_COUNT + location, 0);

@@ -3,20 +3,20 @@
 // save a whole second-layer algorithm.
 import {FACE_FRAMES, STICKER_GEOMETRY, STICKER_INDEXES, addVectors} from '../cube';
 import {searchPlacements} from './beamSearch';
-import {HOME_LOCATIONS} from './locations';
+import {HOME_LOCATIONS, listStagePieceIndexes} from './locations';
 import {memoizeValue} from './memoize';
-import {createPlacementTable} from './placements';
+import {createPlacementTable, listAllPlacements} from './placements';
 import {ESTIMATED_EDGE_COST} from './secondLayer';
 
-const BEAM_WIDTH = 50;
+const BEAM_WIDTH = 40;
 
 /** The estimated cost of a corner and its edge when no placement brings both home. */
 const ESTIMATED_PAIR_COST = 10;
 
-const getFirstLayerTables = memoizeValue(() => {
-  const placementTable = createPlacementTable('firstLayer');
-  return {placementTable, pairTables: placementTable.map(createPairTable)};
-});
+const CORNER_INDEXES = listStagePieceIndexes('firstLayer');
+
+const getPlacementTable = memoizeValue(() => createPlacementTable('firstLayer'));
+const getPairTables = memoizeValue(() => getPlacementTable().map(createPairTable));
 
 function findPieceIndexAbove(pieceIndex) {
   const positions = HOME_LOCATIONS.map(location => STICKER_GEOMETRY[location].position);
@@ -24,40 +24,63 @@ function findPieceIndexAbove(pieceIndex) {
   return positions.findIndex(position => position.join() === positionAbove.join());
 }
 
-function estimatePairCost(cornerPlacements, edgeLocation, edgeHomeLocation) {
-  const isCornerPlaced = cornerPlacements.length === 0;
-  if (isCornerPlaced) {
-    return edgeLocation === edgeHomeLocation ? 0 : ESTIMATED_EDGE_COST;
+/**
+ * Returns the estimated `cost` of one state of a pair, and the `placements` worth trying: the
+ * cheapest one, and all that place the edge too.
+ */
+function createPairEntry(cornerPlacements, edgeLocation, edgeHomeLocation) {
+  if (cornerPlacements.length === 0) {
+    return {placements: [], cost: edgeLocation === edgeHomeLocation ? 0 : ESTIMATED_EDGE_COST};
   }
-  const pairPlacements = cornerPlacements.filter(
-    ({destinations}) => destinations[edgeLocation] === edgeHomeLocation,
-  );
-  return Math.min(ESTIMATED_PAIR_COST, ...pairPlacements.map(({cost}) => cost));
+  const placesEdge = ({destinations}) => destinations[edgeLocation] === edgeHomeLocation;
+  const pairCosts = cornerPlacements.filter(placesEdge).map(({cost}) => cost);
+  return {
+    placements: cornerPlacements.filter((placement, rank) => rank === 0 || placesEdge(placement)),
+    cost: Math.min(ESTIMATED_PAIR_COST, ...pairCosts),
+  };
 }
 
-/** Returns the estimated `costs` of one pair, by corner location and then by edge location. */
+/** Returns the `entries` of one corner and the edge above it, by corner and then edge location. */
 function createPairTable({pieceIndex: cornerIndex, placementsByLocation}) {
   const edgeIndex = findPieceIndexAbove(cornerIndex);
-  const costs = placementsByLocation.map(cornerPlacements =>
+  const entries = placementsByLocation.map(cornerPlacements =>
     STICKER_INDEXES.map(edgeLocation =>
-      estimatePairCost(cornerPlacements, edgeLocation, HOME_LOCATIONS[edgeIndex]),
+      createPairEntry(cornerPlacements, edgeLocation, HOME_LOCATIONS[edgeIndex]),
     ),
   );
-  return {cornerIndex, edgeIndex, costs};
-}
-
-function estimateRemainingCost(locations, destinations) {
-  const {pairTables} = getFirstLayerTables();
-  let cost = 0;
-  for (let index = 0; index < pairTables.length; index++) {
-    const {cornerIndex, edgeIndex, costs} = pairTables[index];
-    cost += costs[destinations[locations[cornerIndex]]][destinations[locations[edgeIndex]]];
-  }
-  return cost;
+  return {cornerIndex, edgeIndex, entries};
 }
 
 /** Extends `nodes`, whose cross is complete, to nodes whose first layer is complete. */
 export function solveFirstLayer(nodes) {
-  const {placementTable} = getFirstLayerTables();
-  return searchPlacements(nodes, placementTable, BEAM_WIDTH, estimateRemainingCost);
+  const pairTables = getPairTables();
+
+  function listPlacements(locations) {
+    // A cube that starts with its cross has one node, too few to fill the beam from the short list.
+    if (nodes.length === 1) {
+      return listAllPlacements(getPlacementTable(), locations);
+    }
+    return pairTables.flatMap(
+      ({cornerIndex, edgeIndex, entries}) =>
+        entries[locations[cornerIndex]][locations[edgeIndex]].placements,
+    );
+  }
+
+  function estimateRemainingCost(locations, destinations) {
+    let cost = 0;
+    for (let index = 0; index < pairTables.length; index++) {
+      const {cornerIndex, edgeIndex, entries} = pairTables[index];
+      const cornerLocation = destinations[locations[cornerIndex]];
+      const edgeLocation = destinations[locations[edgeIndex]];
+      cost += entries[cornerLocation][edgeLocation].cost;
+    }
+    return cost;
+  }
+
+  return searchPlacements(nodes, {
+    pieceIndexes: CORNER_INDEXES,
+    beamWidth: BEAM_WIDTH,
+    listPlacements,
+    estimateRemainingCost,
+  });
 }

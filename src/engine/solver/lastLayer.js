@@ -1,5 +1,5 @@
 // The stages `topCross` and `solved` share one distance table, so that the top cross is made in the
-// way that leaves the shortest finish. The cube is never rotated here: a top-layer turn does as well.
+// way that leaves the shortest finish. Top-layer turns replace cube rotations here.
 import {EDGE_SLOTS, STICKER_GEOMETRY, STICKER_INDEXES, getCubeIndex, getViewIndex} from '../cube';
 import {listAlgorithmSequences} from './algorithms';
 import {createDistanceTable, fillDistanceTable, getCell, getDistance} from './distanceTable';
@@ -8,8 +8,8 @@ import {HOME_LOCATIONS, getDestinations, listStagePieceIndexes, moveLocations} f
 import {memoizeValue} from './memoize';
 import {TOP_LAYER_SEQUENCES, convertViewMoves} from './solution';
 
-/** No last layer takes more moves than this. */
-const MAX_MOVE_COUNT = 60;
+/** The moves that the hardest last layer takes with `ALGORITHMS`. */
+const MAX_MOVE_COUNT = 46;
 
 const PIECE_INDEXES = listStagePieceIndexes('solved');
 const EDGE_INDEXES = PIECE_INDEXES.filter(index =>
@@ -17,9 +17,10 @@ const EDGE_INDEXES = PIECE_INDEXES.filter(index =>
 );
 const CORNER_INDEXES = PIECE_INDEXES.filter(index => !EDGE_INDEXES.includes(index));
 
-const getLastLayerTable = memoizeValue(() => {
+export const getLastLayerTable = memoizeValue(() => {
   const allSequences = [...listAlgorithmSequences('topCross'), ...listStageSequences('solved')];
   const table = createDistanceTable(CORNER_INDEXES, EDGE_INDEXES, allSequences);
+  // The first pass reaches exactly the states that have a top cross, and the second the others.
   fillDistanceTable(table, listStageSequences('solved'), MAX_MOVE_COUNT);
   fillDistanceTable(table, listStageSequences('topCross'), MAX_MOVE_COUNT);
   return table;

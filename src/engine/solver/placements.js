@@ -1,6 +1,6 @@
 // A placement brings one piece home without disturbing a placed one. It consists of insertions: an
 // optional top-layer turn followed by an algorithm that exchanges the content of one slot.
-import {CORNER_SLOTS, EDGE_SLOTS} from '../cube';
+import {CORNER_SLOTS, EDGE_SLOTS, STAGES} from '../cube';
 import {listAlgorithmSequences} from './algorithms';
 import {measureMoves} from './beamSearch';
 import {FRONT_FACES} from './frontFaces';
@@ -12,9 +12,6 @@ import {
   moveLocations,
 } from './locations';
 import {TOP_LAYER_SEQUENCES, convertViewMoves} from './solution';
-
-/** Placements that cost at most this much more than the cheapest are kept as alternatives. */
-const MAX_EXTRA_COST = 1;
 
 function listInsertions(stage) {
   const viewSequences = listAlgorithmSequences(stage).flatMap(algorithmMoves =>
@@ -55,35 +52,43 @@ function createPlacement(chain, stage, targetStickerIndex) {
   return {moves, destinations, ...measureMoves(moves, FRONT_FACES)};
 }
 
-function listPlacements(location, homeLocation, insertions) {
+function createPlacements(location, homeLocation, insertions) {
   if (location === homeLocation) {
     return [];
   }
   const stage = getSlotStage(homeLocation);
-  const placements = findInsertionChains(location, homeLocation, insertions).map(chain =>
-    createPlacement(chain, stage, homeLocation),
-  );
-  const minCost = Math.min(...placements.map(({cost}) => cost));
-  return placements.filter(({cost}) => cost <= minCost + MAX_EXTRA_COST);
+  return findInsertionChains(location, homeLocation, insertions)
+    .map(chain => createPlacement(chain, stage, homeLocation))
+    .sort((a, b) => a.cost - b.cost);
 }
 
 /** Returns where the piece of `homeLocation` can be once the stages before its own are complete. */
 function listPossibleLocations(homeLocation) {
-  const openStages = [getSlotStage(homeLocation), 'solved'];
+  const openStages = STAGES.slice(STAGES.indexOf(getSlotStage(homeLocation)));
   return [CORNER_SLOTS.flat(), EDGE_SLOTS.flat()]
     .find(locations => locations.includes(homeLocation))
     .filter(location => openStages.includes(getSlotStage(location)));
 }
 
-/** Returns `{pieceIndex, placementsByLocation}` for each piece of `stage`. */
+/**
+ * Returns `{pieceIndex, placementsByLocation}` for each piece of `stage`. A placement is
+ * `{moves, destinations, cost, frontFaces}`; the cheapest is first, and the home location has none.
+ */
 export function createPlacementTable(stage) {
   const insertions = listInsertions(stage);
   return listStagePieceIndexes(stage).map(pieceIndex => {
     const homeLocation = HOME_LOCATIONS[pieceIndex];
     const placementsByLocation = [];
     for (const location of listPossibleLocations(homeLocation)) {
-      placementsByLocation[location] = listPlacements(location, homeLocation, insertions);
+      placementsByLocation[location] = createPlacements(location, homeLocation, insertions);
     }
     return {pieceIndex, placementsByLocation};
   });
+}
+
+/** Returns every way to place one more piece of `placementTable`. */
+export function listAllPlacements(placementTable, locations) {
+  return placementTable.flatMap(
+    ({pieceIndex, placementsByLocation}) => placementsByLocation[locations[pieceIndex]],
+  );
 }

@@ -29,19 +29,33 @@ function listHeldFrontFaces({moves, currentIndex}) {
   return frontFace ? [frontFace] : FRONT_FACES;
 }
 
+/** The approach belongs to the move before the rejoin point, unless its stage is complete. */
+function getApproachStage({ending}, {moves}, stickers) {
+  const previousMove = moves[moves.length - ending.length - 1];
+  if (previousMove && !isStageComplete(stickers, previousMove.stage)) {
+    return previousMove.stage;
+  }
+  return ending[0]?.stage ?? 'solved';
+}
+
+/** Clears `frontFace` outside algorithms and their setup turns, where any front will do. */
+function clearOptionalFrontFaces(moves) {
+  return moves.map((move, index) => {
+    const isSetupTurn = move.face === 'U' && moves[index + 1]?.algorithmId;
+    return move.algorithmId || isSetupTurn ? move : {...move, frontFace: null};
+  });
+}
+
 /** Returns the moves of `route`, each with a `stage`, and a `frontFace` only where it is fixed. */
 function annotateRoute(route, solution, stickers) {
-  if (!solution.moves.every(move => move.stage)) {
+  const hasStages = solution.moves.length > 0 && solution.moves.every(move => move.stage);
+  if (!hasStages) {
     return assignStages(stickers, getRouteMoves(route));
   }
-  // The approach finishes the stage of the move before the rejoin point, unless that is complete.
-  const previousMove = solution.moves[solution.moves.length - route.ending.length - 1];
-  const isPreviousStageOpen = previousMove && !isStageComplete(stickers, previousMove.stage);
-  const adjacentMove = isPreviousStageOpen ? previousMove : route.ending[0];
-  const {stage, targetStickerIndex} = adjacentMove ?? {stage: 'solved'};
+  const stage = getApproachStage(route, solution, stickers);
   return [
-    ...route.approach.map(move => ({...move, stage, targetStickerIndex})),
-    ...route.ending.map(move => (move.stage === 'cross' ? {...move, frontFace: null} : move)),
+    ...route.approach.map(move => ({...move, stage})),
+    ...clearOptionalFrontFaces(route.ending),
   ];
 }
 

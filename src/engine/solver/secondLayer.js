@@ -1,9 +1,9 @@
 import {searchPlacements} from './beamSearch';
 import {HOME_LOCATIONS, listStagePieceIndexes} from './locations';
 import {memoizeValue} from './memoize';
-import {createPlacementTable} from './placements';
+import {createPlacementTable, listAllPlacements} from './placements';
 
-const BEAM_WIDTH = 50;
+const BEAM_WIDTH = 30;
 export const ESTIMATED_EDGE_COST = 8;
 
 const EDGE_INDEXES = listStagePieceIndexes('secondLayer');
@@ -19,5 +19,10 @@ function estimateRemainingCost(locations, destinations) {
 
 /** Extends `nodes`, whose first layer is complete, to nodes whose second layer is complete. */
 export function solveSecondLayer(nodes) {
-  return searchPlacements(nodes, getPlacementTable(), BEAM_WIDTH, estimateRemainingCost);
+  return searchPlacements(nodes, {
+    pieceIndexes: EDGE_INDEXES,
+    beamWidth: BEAM_WIDTH,
+    listPlacements: locations => listAllPlacements(getPlacementTable(), locations),
+    estimateRemainingCost,
+  });
 }

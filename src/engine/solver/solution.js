@@ -16,13 +16,14 @@ export function listSolutionStates({sourceState, moves}) {
   return states;
 }
 
-/** Gives each move the first stage that is incomplete before it or at any later point. */
+/** Gives each move the first stage that no state before it has completed. */
 export function assignStages(sourceState, moves) {
   const states = listSolutionStates({sourceState, moves});
-  return moves.map((move, index) => ({
-    ...move,
-    stage: STAGES.find(stage => states.slice(index).some(state => !isStageComplete(state, stage))),
-  }));
+  return moves.map((move, index) => {
+    const earlierStates = states.slice(0, index + 1);
+    const isOpen = stage => !earlierStates.some(state => isStageComplete(state, stage));
+    return {...move, stage: STAGES.find(isOpen) ?? 'solved'};
+  });
 }
 
 /** Builds a solution from `moves` that have a `stage`, filling in the fields that they lack. */
