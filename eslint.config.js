@@ -35,7 +35,7 @@ const toolingZone = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['build', 'android', 'ios', '**/.expo', 'test-results', 'screenshots']),
+  globalIgnores(['**/build', 'android', 'ios', '**/.expo', 'test-results', 'screenshots']),
   expoConfig,
   {
     settings: {'import/resolver': {node: {extensions: ['.js', '.jsx']}}},

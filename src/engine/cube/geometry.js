@@ -61,6 +61,13 @@ export function getFaceStickers(stickers, face) {
   return stickers.slice(startIndex, startIndex + STICKERS_PER_FACE);
 }
 
+/** Returns the cell indexes (0 to 8) of those `stickerIndexes` that are on `face`. */
+export function getCellIndexes(face, stickerIndexes) {
+  return stickerIndexes
+    .filter(index => STICKER_GEOMETRY[index].face === face)
+    .map(index => index % STICKERS_PER_FACE);
+}
+
 export function getCenterIndex(face) {
   return FACES.indexOf(face) * STICKERS_PER_FACE + CENTER_CELL_INDEX;
 }

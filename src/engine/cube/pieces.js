@@ -49,6 +49,19 @@ export function getPieceStickerIndexes(stickerIndex) {
   return SLOTS.find(slot => slot.includes(stickerIndex));
 }
 
+/** Returns, for each sticker of a valid cube, the index at which it belongs when solved. */
+export function getHomeIndexes(stickers) {
+  const homeIndexes = [...STICKER_INDEXES];
+  for (const slots of [CORNER_SLOTS, EDGE_SLOTS]) {
+    readPieces(stickers, slots).forEach(({pieceIndex, twist}, slotIndex) => {
+      slots[slotIndex].forEach((stickerIndex, offset) => {
+        homeIndexes[stickerIndex] = slots[pieceIndex].at(offset - twist);
+      });
+    });
+  }
+  return homeIndexes;
+}
+
 /**
  * Returns `{pieceIndex, twist}` for each of `slots` (`CORNER_SLOTS` or `EDGE_SLOTS`), or undefined
  * where the letters form no real piece. `pieceIndex` is the piece's home slot; `twist` is the offset

@@ -1,6 +1,10 @@
 /** Indexes into a vector. The x axis points toward R, y toward U and z toward F. */
 export const AXES = {x: 0, y: 1, z: 2};
 
+export function getAxisVector(axis) {
+  return Object.values(AXES).map(index => (index === axis ? 1 : 0));
+}
+
 export function addVectors(...vectors) {
   return vectors.reduce((sum, vector) => sum.map((value, axis) => value + vector[axis]));
 }

@@ -1,0 +1,2 @@
+export * from './mapGeometry';
+export * from './mapMotion';
