@@ -1,0 +1,71 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {STAGES, applyMoves, invertMove, listIncorrectMoves} from '../../engine';
+import {getStepMoveIndex, selectGuide} from '../slices/guideSlice';
+
+export function getStickersAtIndex({sourceState, moves}, index) {
+  return applyMoves(sourceState, moves.slice(0, index));
+}
+
+function getGuideStep(solution, phase, frontFace, isReversed) {
+  if (!solution) {
+    return null;
+  }
+  const solutionMove = solution.moves[getStepMoveIndex({solution, isReversed})];
+  return {
+    phase,
+    isReversed,
+    stickers: getStickersAtIndex(solution, solution.currentIndex),
+    move: isReversed ? invertMove(solutionMove) : solutionMove,
+    previousOrientation: {topFace: 'U', frontFace},
+    orientation: {
+      topFace: 'U',
+      frontFace: phase === 'rotation' ? solutionMove.frontFace : frontFace,
+    },
+  };
+}
+
+/**
+ * Returns the current step, or null without a guide. `stickers` is the cube after `move`, which is
+ * in the frame of `stickers` and undefined before the first step.
+ */
+export const selectGuideStep = createSelector(
+  [
+    state => state.guide?.solution,
+    state => state.guide?.phase,
+    state => state.guide?.frontFace,
+    state => state.guide?.isReversed,
+  ],
+  getGuideStep,
+);
+
+/** Returns the step counter, and per stage the completed fraction. Both count prior moves too. */
+export function getGuideProgress({solution: {moves, currentIndex}, priorMoveStages}) {
+  const moveStages = [...priorMoveStages, ...moves.map(({stage}) => stage)];
+  const stepNumber = priorMoveStages.length + currentIndex;
+  const currentStage = moveStages[stepNumber];
+  const currentStageIndex = currentStage ? STAGES.indexOf(currentStage) : STAGES.length;
+  const stageFractions = STAGES.map((stage, stageIndex) => {
+    if (stageIndex !== currentStageIndex) {
+      return stageIndex < currentStageIndex ? 1 : 0;
+    }
+    const startIndex = moveStages.indexOf(stage);
+    return (stepNumber - startIndex) / (moveStages.lastIndexOf(stage) + 1 - startIndex);
+  });
+  return {stepNumber, stepCount: moveStages.length, currentStageIndex, stageFractions};
+}
+
+/** Returns the `{kind, stickers}` of the likely incorrect moves at the current step. */
+export const selectIncorrectMoves = createSelector([selectGuide], guide => {
+  if (!guide || getStepMoveIndex(guide) < 0) {
+    return [];
+  }
+  const {solution, isReversed} = guide;
+  if (!isReversed) {
+    return listIncorrectMoves(solution, solution.currentIndex);
+  }
+  const sourceState = getStickersAtIndex(solution, solution.currentIndex + 1);
+  return listIncorrectMoves(
+    {sourceState, moves: [invertMove(solution.moves[solution.currentIndex])]},
+    1,
+  );
+});
