@@ -1,0 +1,10 @@
+export {REST_FRAME, getVisibleArrowMove} from './animation/sceneController';
+export * from './animation/segments';
+export * from './animation/useSceneController';
+export * from './CubeCanvas';
+export * from './rendering/skiaDrawing';
+export * from './rendering/useArtImages';
+export * from './SceneViewport';
+export * from './touch/cubePicking';
+export * from './touch/moveController';
+export * from './touch/orbitTracker';
