@@ -1,0 +1,11 @@
+import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/module/web';
+
+// Skia binds to CanvasKit when it is first imported, so the app is required only afterward.
+LoadSkiaWeb({locateFile: () => require('canvaskit-wasm/bin/full/canvaskit.wasm')}).then(() => {
+  const {registerApp} = require('../registerApp');
+  const {createBrowserServices} = require('./browserServices');
+  const {addPreviewStyles} = require('./previewStyles');
+  const parameters = new URLSearchParams(window.location.search);
+  addPreviewStyles(Number(parameters.get('fontScale') ?? 1));
+  registerApp(createBrowserServices(parameters));
+});

@@ -1,0 +1,112 @@
+import {StyleSheet, View} from 'react-native';
+import {useDispatch} from 'react-redux';
+import {
+  AppText,
+  Button,
+  Chip,
+  Confetti,
+  GoalPicture,
+  Illustration,
+  LevelCard,
+  Row,
+  Screen,
+  ScreenHeader,
+  formatCount,
+  formatDuration,
+  useWindowLayout,
+} from '../../../components';
+import {getFollowingLesson} from '../../../engine';
+import {useNarration, useSound, useTimeout} from '../../../hooks';
+import {startRound} from '../../../store';
+import {COLORS} from '../../../theme/tokens';
+import {ResultStars} from '../components/ResultStars';
+
+// The cheer follows the last star.
+const CELEBRATION_DELAY_MS = 1500;
+
+function BestTimeChip({timeMs}) {
+  return (
+    <Chip style={styles.bestTime}>
+      <Illustration name="stopwatch" size={26} />
+      <AppText
+        variant="label"
+        style={styles.bestTimeText}>{`New best time: ${formatDuration(timeMs)}`}</AppText>
+    </Chip>
+  );
+}
+
+export function RoundResultScreen({navigation, route}) {
+  const {result, goal, scrambleLevel} = route.params;
+  const {mode, lessonId, stars, points, isLevelUp, isNewBestTime} = result;
+  const dispatch = useDispatch();
+  const playSound = useSound();
+  const {isSideBySide} = useWindowLayout();
+  const followingLesson = lessonId && getFollowingLesson(lessonId);
+
+  useNarration(
+    `You did it! ${formatCount(stars, 'star')}.${isNewBestTime ? ' A new best time!' : ''}${isLevelUp ? ' Level up!' : ''}`,
+  );
+  useTimeout(() => playSound('celebration'), CELEBRATION_DELAY_MS);
+
+  function openRound(options) {
+    dispatch(startRound(options));
+    navigation.replace('Practice');
+  }
+
+  const summary = (
+    <View>
+      <ResultStars starCount={stars} />
+      <AppText variant="banner" role="heading" isCentered>
+        You did it!
+      </AppText>
+      <AppText variant="title" color={COLORS.hint} isCentered>{`+${points} points`}</AppText>
+    </View>
+  );
+
+  return (
+    <Screen
+      surface="scene"
+      header={
+        <ScreenHeader>{isNewBestTime && <BestTimeChip timeMs={result.timeMs} />}</ScreenHeader>
+      }
+      primary={
+        <>
+          {!isSideBySide && summary}
+          <GoalPicture goal={goal} />
+        </>
+      }
+      secondary={
+        <>
+          {isSideBySide && summary}
+          <LevelCard isLevelUp={isLevelUp} />
+          <Row>
+            <Button
+              flex={1}
+              title="Again"
+              icon="refresh"
+              variant="secondary"
+              onPress={() => openRound({mode, lessonId, scrambleLevel})}
+            />
+            <Button
+              flex={3}
+              title="Next"
+              icon="play"
+              variant="confirm"
+              onPress={
+                followingLesson
+                  ? () => openRound({mode, lessonId: followingLesson.id})
+                  : navigation.goBack
+              }
+            />
+          </Row>
+        </>
+      }>
+      <Confetti />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  bestTime: {alignSelf: 'center', maxWidth: '100%'},
+  bestTimeText: {flexShrink: 1},
+});

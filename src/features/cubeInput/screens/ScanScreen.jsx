@@ -1,0 +1,62 @@
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import {Button} from '../../../components';
+import {selectCameraAccess} from '../../../store';
+import {CAMERA_NOTICES} from '../cameraNotices';
+import {CameraNotice} from '../components/CameraNotice';
+import {FaceScanner} from '../components/FaceScanner';
+import {useFaceCapture} from '../hooks/useFaceCapture';
+
+export function ScanScreen({navigation}) {
+  const cameraAccess = useSelector(selectCameraAccess);
+  const faceCapture = useFaceCapture();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const {problem} = faceCapture;
+
+  function retryWithTorch() {
+    setIsTorchOn(true);
+    faceCapture.clearProblem();
+  }
+
+  if (cameraAccess !== 'granted') {
+    return (
+      <CameraNotice notice={CAMERA_NOTICES[cameraAccess]}>
+        {cameraAccess !== 'missing' && (
+          <Button
+            title="Ask a grown-up"
+            icon="lock-closed"
+            onPress={() => navigation.navigate('ParentalGate', {targetRoute: 'CameraAccess'})}
+          />
+        )}
+      </CameraNotice>
+    );
+  }
+
+  if (problem) {
+    return (
+      <CameraNotice notice={CAMERA_NOTICES[problem.name]}>
+        {problem.name === 'tooDark' && !isTorchOn ? (
+          <Button title="Turn on the light" icon="flash" onPress={retryWithTorch} />
+        ) : (
+          <Button title="Try again" icon="camera" onPress={faceCapture.clearProblem} />
+        )}
+        {problem.name === 'duplicateFace' && (
+          <Button
+            title="It is a new side"
+            icon="checkmark"
+            variant="secondary"
+            onPress={() => faceCapture.reviewSamples(problem.samples)}
+          />
+        )}
+      </CameraNotice>
+    );
+  }
+
+  return (
+    <FaceScanner
+      faceCapture={faceCapture}
+      isTorchOn={isTorchOn}
+      onToggleTorch={() => setIsTorchOn(!isTorchOn)}
+    />
+  );
+}

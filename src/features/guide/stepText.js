@@ -1,0 +1,38 @@
+import {capitalizeText, getMoveCaption, getMoveSentence, getStageTitle} from '../../components';
+import {getStepViewMove} from './stepAnimation';
+
+const STAGE_PRAISE = {
+  cross: 'Great start!',
+  firstLayer: 'Wonderful!',
+  secondLayer: 'You are doing so well!',
+  topCross: 'Almost there!',
+};
+
+/** Returns the `{caption, narration}` of `step`, the result of `selectGuideStep`. */
+export function getStepText(step, colorScheme) {
+  const viewMove = getStepViewMove(step);
+  const frontSentence = `${capitalizeText(colorScheme[step.orientation.frontFace])} looks at you.`;
+  switch (step.phase) {
+    case 'orientation':
+      return {
+        caption: 'Hold your cube like this',
+        narration: `Hold your cube with ${colorScheme.U} on top. ${frontSentence}`,
+      };
+    case 'rotation':
+      return {
+        caption: getMoveCaption(viewMove),
+        narration: `${getMoveSentence(viewMove)} ${frontSentence}`,
+      };
+    case 'move':
+      return {caption: getMoveCaption(viewMove), narration: getMoveSentence(viewMove)};
+    case 'stageEnd': {
+      const caption = `${getStageTitle(step.move.stage, colorScheme)} done!`;
+      return {caption, narration: `${caption} ${STAGE_PRAISE[step.move.stage]}`};
+    }
+    default:
+      return {
+        caption: 'That was the last turn!',
+        narration: 'That was the last turn! Is your cube solved?',
+      };
+  }
+}
