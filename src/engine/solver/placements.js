@@ -13,9 +13,11 @@ import {
 } from './locations';
 import {TOP_LAYER_SEQUENCES, convertViewMoves} from './solution';
 
-function listInsertions(stage) {
+function listInsertions(stage, targetStickerIndex) {
   const viewSequences = listAlgorithmSequences(stage).flatMap(algorithmMoves =>
-    [[], ...TOP_LAYER_SEQUENCES].map(setupMoves => [...setupMoves, ...algorithmMoves]),
+    [[], ...TOP_LAYER_SEQUENCES].map(setupMoves =>
+      [...setupMoves, ...algorithmMoves].map(move => ({...move, stage, targetStickerIndex})),
+    ),
   );
   return FRONT_FACES.flatMap(frontFace =>
     viewSequences.map(viewMoves => {
@@ -44,10 +46,8 @@ function findInsertionChains(location, homeLocation, insertions) {
   return paths.filter(path => path.location === homeLocation).map(path => path.chain);
 }
 
-function createPlacement(chain, stage, targetStickerIndex) {
-  const moves = chain
-    .flatMap(insertion => insertion.moves)
-    .map(move => ({...move, stage, targetStickerIndex}));
+function createPlacement(chain) {
+  const moves = chain.flatMap(insertion => insertion.moves);
   const destinations = chain.map(insertion => insertion.destinations).reduce(moveLocations);
   return {moves, destinations, ...measureMoves(moves, FRONT_FACES)};
 }
@@ -56,9 +56,8 @@ function createPlacements(location, homeLocation, insertions) {
   if (location === homeLocation) {
     return [];
   }
-  const stage = getSlotStage(homeLocation);
   return findInsertionChains(location, homeLocation, insertions)
-    .map(chain => createPlacement(chain, stage, homeLocation))
+    .map(createPlacement)
     .sort((a, b) => a.cost - b.cost);
 }
 
@@ -75,9 +74,9 @@ function listPossibleLocations(homeLocation) {
  * `{moves, destinations, cost, frontFaces}`; the cheapest is first, and the home location has none.
  */
 export function createPlacementTable(stage) {
-  const insertions = listInsertions(stage);
   return listStagePieceIndexes(stage).map(pieceIndex => {
     const homeLocation = HOME_LOCATIONS[pieceIndex];
+    const insertions = listInsertions(stage, homeLocation);
     const placementsByLocation = [];
     for (const location of listPossibleLocations(homeLocation)) {
       placementsByLocation[location] = createPlacements(location, homeLocation, insertions);
