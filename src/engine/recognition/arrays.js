@@ -19,3 +19,9 @@ export function findMinimum(items, getKey) {
   const keys = items.map(item => getKey(item));
   return items[keys.indexOf(Math.min(...keys))];
 }
+
+export function splitIntoChunks(items, chunkSize) {
+  return createRange(items.length / chunkSize).map(index =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}

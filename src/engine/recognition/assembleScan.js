@@ -2,6 +2,7 @@ import {STICKER_INDEXES, isValidCube} from '../cube';
 import {sortBy} from './arrays';
 import {measureColorDistances} from './colorModel';
 import {LOW_CONFIDENCE_THRESHOLD} from './confidence';
+import {listCorrections} from './corrections';
 import {getSampleSource, listLayouts} from './layouts';
 import {resolveCube} from './resolveCube';
 import {SCAN_STEPS} from './scanSteps';
@@ -33,9 +34,7 @@ export function assembleScan(captures) {
   if (captureCount !== SCAN_STEPS.length) {
     throw new Error(`captures holds ${captureCount} captures; expected ${SCAN_STEPS.length}`);
   }
-  const corrections = captures.flatMap(capture =>
-    capture.samples.map((_, cellIndex) => capture.corrections[cellIndex]),
-  );
+  const corrections = listCorrections(captures);
   const provisionalColors = captures.flatMap(({colorNames}) => colorNames);
   const {sampleIndexes, ...cube} = resolveCube({
     measuredDistances: measureColorDistances(captures.flatMap(({samples}) => samples)),

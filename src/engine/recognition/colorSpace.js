@@ -18,18 +18,6 @@ const HUE_ANGLES = [
   [180, 180],
 ];
 
-/** Typical sticker colors, with `value` relative to a white sticker in the same light. */
-const REFERENCE_COLORS = {
-  white: {hue: 0, saturation: 0, value: 1},
-  yellow: {hue: 57, saturation: 0.7, value: 0.85},
-  blue: {hue: -140, saturation: 0.85, value: 0.6},
-  green: {hue: 160, saturation: 0.8, value: 0.6},
-  red: {hue: -2, saturation: 0.85, value: 0.7},
-  orange: {hue: 17, saturation: 0.85, value: 0.95},
-};
-
-export const REFERENCE_POINTS = mapColors(colorName => createPoint(REFERENCE_COLORS[colorName]));
-
 /** Returns an object that maps each color name to `getEntry(colorName)`. */
 export function mapColors(getEntry) {
   return Object.fromEntries(COLOR_NAMES.map(colorName => [colorName, getEntry(colorName)]));
@@ -60,7 +48,8 @@ function getAngleRadians(hueDegrees) {
   return ((startAngle + fraction * (endAngle - startAngle)) / 180) * Math.PI;
 }
 
-function createPoint({hue, saturation, value}) {
+/** `hue` is in degrees from -180 to 180; `value` is 1 for a white sticker in the same light. */
+export function createPoint({hue, saturation, value}) {
   const angle = getAngleRadians(hue);
   const radius = saturation ** SATURATION_EXPONENT;
   return [radius * Math.cos(angle), radius * Math.sin(angle), VALUE_WEIGHT * value];
@@ -91,15 +80,4 @@ export function findNearestColor(distances) {
 
 export function getCentroid(vectors) {
   return scaleVector(addVectors(...vectors), 1 / vectors.length);
-}
-
-/** Returns the factor that makes `points` as bright as `targetPoints` on average. */
-export function getExposureGain(points, targetPoints) {
-  const [, , height] = getCentroid(points);
-  const [, , targetHeight] = getCentroid(targetPoints);
-  return height === 0 ? 1 : targetHeight / height;
-}
-
-export function applyExposureGain([x, y, height], gain) {
-  return [x, y, height * gain];
 }
