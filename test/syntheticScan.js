@@ -1,16 +1,23 @@
 // Generates what a camera sees of a cube: samples, captures and RGBA images. Equal options give
 // equal results. Every function that takes `options` reads these fields, all optional:
 // `colorScheme`, `lighting` (of LIGHTINGS), `cubeStyle` (of CUBE_STYLES), `logoColor` (`[r, g, b]`
-// printed on the white center), `orientations` (one per capture) and `seed`.
+// printed on the white center), `orientations` (one per capture), `seed`, and `blends`, which maps
+// a sticker index to the `{colorName, fraction}` that is mixed into its color.
 import seedrandom from 'seedrandom';
 import {
   CENTER_CELL_INDEX,
   FACES,
   STANDARD_COLOR_SCHEME,
+  STICKER_INDEXES,
+  addVectors,
   getNeighborFaces,
-  replaceSticker,
+  permuteStickers,
+  scaleVector,
 } from '../src/engine/cube';
 import {SCAN_STEPS, classifyFace, getCaptureStickerIndexes} from '../src/engine/recognition';
+
+/** A legal cube whose faces fit together in only one way. */
+export const SCRAMBLED_STICKERS = 'FLLRUFBFUBLDRRDBFFDDRBFURULFLULDUDRDLBRRLULDUFBUBBFRDB';
 
 const EVEN_EXPOSURES = [1, 1, 1, 1, 1, 1];
 
@@ -59,30 +66,42 @@ const DEFAULT_OPTIONS = {
   logoColor: null,
   orientations: SCAN_STEPS,
   seed: 'scan',
+  blends: {},
 };
 
 // Large enough to cover most of the sampled area, so the median is the logo's color.
 const LOGO_RADIUS_FRACTION = 0.22;
 const MAX_CELL_SHADING = 0.1;
 
+function getStickerColor(colors, colorName, blend = {colorName, fraction: 0}) {
+  return addVectors(
+    scaleVector(colors[colorName], 1 - blend.fraction),
+    scaleVector(colors[blend.colorName], blend.fraction),
+  );
+}
+
 /** Returns a function from a cell and a position in it (0 to 1) to the photographed `[r, g, b]`. */
 function createFaceShader(stickers, orientation, options) {
-  const {colorScheme, lighting, cubeStyle, logoColor, seed} = {...DEFAULT_OPTIONS, ...options};
+  const {colorScheme, lighting, cubeStyle, logoColor, seed, blends} = {
+    ...DEFAULT_OPTIONS,
+    ...options,
+  };
   const getRandom = seedrandom.alea(`${seed} ${orientation.frontFace}`);
   const exposure = lighting.exposures[FACES.indexOf(orientation.frontFace)];
   const cells = getCaptureStickerIndexes(orientation).map(index => ({
     colorName: colorScheme[stickers[index]],
+    blend: blends[index],
     gain: exposure * (1 - MAX_CELL_SHADING * getRandom()),
   }));
 
   function getSurfaceColor(cellIndex, x, y) {
-    const {colorName} = cells[cellIndex];
+    const {colorName, blend} = cells[cellIndex];
     if (Math.min(x, y, 1 - x, 1 - y) < cubeStyle.borderFraction) {
       return cubeStyle.bodyColor;
     }
     const hasLogo = logoColor && colorName === 'white' && cellIndex === CENTER_CELL_INDEX;
     const isOnLogo = hasLogo && Math.hypot(x - 0.5, y - 0.5) < LOGO_RADIUS_FRACTION;
-    return isOnLogo ? logoColor : cubeStyle.colors[colorName];
+    return isOnLogo ? logoColor : getStickerColor(cubeStyle.colors, colorName, blend);
   }
 
   return (cellIndex, x, y) =>
@@ -138,10 +157,26 @@ export function createCaptures(stickers, options = {}) {
   );
 }
 
+/** Returns the source index of each sticker when the piece in `slot` is twisted or flipped. */
+export function getTwistIndexes(slot) {
+  return STICKER_INDEXES.map(index =>
+    slot.includes(index) ? slot.at(slot.indexOf(index) - 1) : index,
+  );
+}
+
 /** Returns `stickers` with the piece in `slot` twisted (a corner) or flipped (an edge). */
 export function twistPiece(stickers, slot) {
-  return slot.reduce(
-    (twisted, index, offset) => replaceSticker(twisted, index, stickers[slot.at(offset - 1)]),
-    stickers,
-  );
+  return permuteStickers(stickers, getTwistIndexes(slot));
+}
+
+/** Returns `orientation` with the cube rolled about the camera axis by 0 to 3 `quarterTurns`. */
+export function rollOrientation({topFace, frontFace}, quarterTurns) {
+  const neighborFaces = Object.values(getNeighborFaces(frontFace));
+  const topIndex = (neighborFaces.indexOf(topFace) + quarterTurns) % neighborFaces.length;
+  return {topFace: neighborFaces[topIndex], frontFace};
+}
+
+/** Returns the `blends` that move a red and an orange sticker toward each other by `fraction`. */
+export function createRedOrangeBlends({redIndex, orangeIndex, fraction}) {
+  return {[redIndex]: {colorName: 'orange', fraction}, [orangeIndex]: {colorName: 'red', fraction}};
 }

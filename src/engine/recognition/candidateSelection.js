@@ -5,7 +5,10 @@ import {repairPieces} from './pieceRepair';
 
 const TWIST_ERROR_CODES = ['cornerTwist', 'edgeFlip'];
 const MIN_REPAIR_CONFIDENCE = 0.2;
-const MAX_ROTATED_REPAIR_COUNT = 6;
+
+// These bound the time spent on a scan that has both rotated faces and misread stickers.
+const MAX_REPAIRABLE_PIECE_COUNT = 4;
+const MAX_NEAR_FIT_COUNT = 6;
 
 // Repairs whose summed squared distances differ by less than this fit the samples equally well.
 const REPAIR_COST_TOLERANCE = 0.2;
@@ -49,13 +52,15 @@ function findBestRepairs(candidates, distances) {
   return findBestFits(repairs.filter(isPlausible));
 }
 
-/** Returns the few `rotatedCandidates` whose rotations remove more errors than they cost. */
-function findNearFits(rotatedCandidates, plainCandidate) {
+/** Returns the few rotated candidates that remove more invalid pieces than their rotations cost. */
+function findNearFits(uprightCandidates, plainCandidate) {
   const getErrorCount = ({invalidPieceCount, rotationCost}) => invalidPieceCount + rotationCost;
-  const improvements = rotatedCandidates.filter(
-    candidate => getErrorCount(candidate) < getErrorCount(plainCandidate),
+  const maxErrorCount = getErrorCount(plainCandidate) - 1;
+  const maxInvalidPieceCount = Math.min(maxErrorCount - 1, MAX_REPAIRABLE_PIECE_COUNT);
+  const nearFits = listRotatedCandidates(uprightCandidates, maxInvalidPieceCount).filter(
+    candidate => getErrorCount(candidate) <= maxErrorCount,
   );
-  return sortBy(improvements, getErrorCount).slice(0, MAX_ROTATED_REPAIR_COUNT);
+  return sortBy(nearFits, getErrorCount).slice(0, MAX_NEAR_FIT_COUNT);
 }
 
 /**
@@ -67,13 +72,12 @@ export function selectCandidates(uprightCandidates, distances) {
   if (uprightFits.length > 0) {
     return uprightFits;
   }
-  const rotatedCandidates = uprightCandidates.flatMap(listRotatedCandidates);
-  const rotatedFits = findBestFits(rotatedCandidates);
+  const rotatedFits = findBestFits(listRotatedCandidates(uprightCandidates, 0));
   if (rotatedFits.length > 0) {
     return rotatedFits;
   }
   const plainCandidate = findMinimum(uprightCandidates, candidate => candidate.invalidPieceCount);
-  const nearFits = findNearFits(rotatedCandidates, plainCandidate);
+  const nearFits = findNearFits(uprightCandidates, plainCandidate);
   const repairs = findBestRepairs([...uprightCandidates, ...nearFits], distances);
   return repairs.length > 0 ? repairs : [plainCandidate];
 }

@@ -1,5 +1,5 @@
 // A candidate is one way to build a cube from the samples:
-// `{layout, stickers, faceTurns, rotationCost, invalidPieceCount}`.
+// `{layout, stickers, faceTurns, rotationCost, invalidPieceCount}`. A repair adds `repairedIndexes`.
 import {FACES, SOLVED_STICKERS, getFaceByColor} from '../cube';
 import {getConfidence} from './confidence';
 import {countInvalidPieces, getRotatedIndexes, searchRotations} from './rotationSearch';
@@ -21,8 +21,10 @@ export function createUprightCandidate(layout, outerColors) {
   };
 }
 
-export function listRotatedCandidates({layout, stickers}) {
-  return searchRotations(stickers).map(rotation => ({layout, ...rotation}));
+export function listRotatedCandidates(uprightCandidates, maxInvalidPieceCount) {
+  return uprightCandidates.flatMap(({layout, stickers}) =>
+    searchRotations(stickers, maxInvalidPieceCount).map(rotation => ({layout, ...rotation})),
+  );
 }
 
 /** Returns, for each sticker index, the index of the sample that shows it. */

@@ -1,15 +1,19 @@
+import {CENTER_CELL_INDEX} from '../cube';
 import {getSum} from './arrays';
 import {convertToPoint, getDistance, getMaxChannel, getMinChannel} from './colorSpace';
 import {listCellRotations} from './rotationSearch';
 
-// A dark picture is still readable while its channels differ by more than sensor noise.
+// In 8-bit levels. A dark picture is readable while its channels differ by more than sensor noise.
 const DARK_LEVEL = 48;
 const NOISE_CHROMA = 12;
 
-const DISTINCT_COLOR_DISTANCE = 0.6;
-const PATTERN_COLOR_COUNT = 3;
-const PATTERN_MATCH_DISTANCE = 0.3;
-const PLAIN_MATCH_DISTANCE = 0.08;
+// Distances between points. Red and orange can be similar, but they are never identical.
+const SIMILAR_COLOR_DISTANCE = 0.45;
+const SAME_BLUE_OR_GREEN_DISTANCE = 0.25;
+const IDENTICAL_COLOR_DISTANCE = 0.12;
+
+const MIN_PATTERN_COLOR_COUNT = 4;
+const MAX_PATTERN_CENTER_COLOR_COUNT = 4;
 
 function isTooDark(samples) {
   return samples.every(
@@ -25,21 +29,44 @@ function convertToRelativePoints(samples) {
   return samples.map(sample => convertToPoint(sample, [level, level, level]));
 }
 
+function isSimilarColor(point, otherPoint) {
+  return getDistance(point, otherPoint) < SIMILAR_COLOR_DISTANCE;
+}
+
 function countDistinctColors(points) {
   const isFirstOfColor = (point, index) =>
-    points.slice(0, index).every(other => getDistance(point, other) > DISTINCT_COLOR_DISTANCE);
+    !points.slice(0, index).some(earlierPoint => isSimilarColor(point, earlierPoint));
   return points.filter(isFirstOfColor).length;
 }
 
-function isSameFace(points, otherPoints) {
-  // Two sides rarely share a pattern, but a plain red side differs from an orange one by hue alone.
-  const isPatterned = countDistinctColors(points) >= PATTERN_COLOR_COUNT;
-  const maxDistance = isPatterned ? PATTERN_MATCH_DISTANCE : PLAIN_MATCH_DISTANCE;
-  return listCellRotations().some(cellIndexes =>
-    points.every(
-      (point, index) => getDistance(point, otherPoints[cellIndexes[index]]) < maxDistance,
-    ),
+function hasDistinctivePattern(points) {
+  const centerColorPoints = points.filter(point =>
+    isSimilarColor(point, points[CENTER_CELL_INDEX]),
   );
+  return (
+    countDistinctColors(points) >= MIN_PATTERN_COLOR_COUNT &&
+    centerColorPoints.length <= MAX_PATTERN_CENTER_COLOR_COUNT
+  );
+}
+
+function isBlueOrGreen(sample) {
+  const [red] = sample;
+  return red < getMaxChannel(sample) / 2;
+}
+
+/**
+ * The sides of a nearly solved cube share simple patterns, so red and orange, or overexposed white
+ * and yellow, may differ by a shade only. Such a side must match almost exactly.
+ */
+function getMatchDistance(points, centerSample) {
+  if (hasDistinctivePattern(points)) {
+    return SIMILAR_COLOR_DISTANCE;
+  }
+  return isBlueOrGreen(centerSample) ? SAME_BLUE_OR_GREEN_DISTANCE : IDENTICAL_COLOR_DISTANCE;
+}
+
+function listRotations(points) {
+  return listCellRotations().map(cellIndexes => cellIndexes.map(index => points[index]));
 }
 
 /**
@@ -51,8 +78,11 @@ export function findCaptureProblem(samples, otherCaptures) {
     return 'tooDark';
   }
   const points = convertToRelativePoints(samples);
-  const isDuplicate = otherCaptures.some(capture =>
-    isSameFace(points, convertToRelativePoints(capture.samples)),
-  );
+  const matchDistance = getMatchDistance(points, samples[CENTER_CELL_INDEX]);
+  const isMatch = otherPoints =>
+    points.every((point, index) => getDistance(point, otherPoints[index]) < matchDistance);
+  const isDuplicate = otherCaptures
+    .flatMap(capture => listRotations(convertToRelativePoints(capture.samples)))
+    .some(isMatch);
   return isDuplicate ? 'duplicateFace' : null;
 }

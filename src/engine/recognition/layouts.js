@@ -1,5 +1,5 @@
 // A layout is `{colorScheme, sampleIndexes}`: the color of each face, and for each sticker index
-// the index of the sample that shows it.
+// the index of the sample that shows it. `isCaptureOrder` marks the layout that follows the arrows.
 import {
   COLOR_NAMES,
   FACES,
@@ -66,5 +66,6 @@ export function listLayouts(centerColors) {
   if (standardSteps.every((step, index) => step === SCAN_STEPS[index])) {
     return [standardLayout];
   }
-  return [standardLayout, normalizeLayout(createLayout(SCAN_STEPS, centerColors))];
+  const captureOrderLayout = normalizeLayout(createLayout(SCAN_STEPS, centerColors));
+  return [standardLayout, {...captureOrderLayout, isCaptureOrder: true}];
 }

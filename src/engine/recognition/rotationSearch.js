@@ -12,10 +12,7 @@ import {
 const FACE_TURNS = [0, 1, -1, 2];
 const SLOTS = [...CORNER_SLOTS, ...EDGE_SLOTS];
 
-// Up to two pairs of confused stickers, which whole-piece repair can still resolve.
-const MAX_INVALID_PIECE_COUNT = 4;
-
-// With this many faces rotated the hints were not followed, and no rotation is likelier than another.
+// From this cost on the hints were not followed, and no rotation is likelier than another.
 const MAX_ROTATION_COST = 3;
 
 /** Returns the number of `slots` whose stickers form no real piece. */
@@ -58,7 +55,7 @@ function getRotationCost(variants) {
 }
 
 /** Extends each partial cube by each variant of `face`, and drops those with too many errors. */
-function appendFace(partialCubes, face, variants) {
+function appendFace(partialCubes, face, variants, maxInvalidPieceCount) {
   const completedSlots = SLOTS.filter(slot => STICKER_GEOMETRY[Math.max(...slot)].face === face);
   const extendedCubes = [];
   for (const partialCube of partialCubes) {
@@ -66,7 +63,7 @@ function appendFace(partialCubes, face, variants) {
       const stickers = partialCube.stickers + variant.faceStickers;
       const invalidPieceCount =
         partialCube.invalidPieceCount + countInvalidPieces(stickers, completedSlots);
-      if (invalidPieceCount <= MAX_INVALID_PIECE_COUNT) {
+      if (invalidPieceCount <= maxInvalidPieceCount) {
         extendedCubes.push({
           stickers,
           invalidPieceCount,
@@ -79,13 +76,13 @@ function appendFace(partialCubes, face, variants) {
 }
 
 /**
- * Searches the 4^6 face rotations of `stickers` for those in which nearly all pieces are real.
+ * Searches the 4^6 face rotations of `stickers` for those within `maxInvalidPieceCount`.
  * Returns one `{stickers, faceTurns, rotationCost, invalidPieceCount}` per distinct result.
  */
-export function searchRotations(stickers) {
+export function searchRotations(stickers, maxInvalidPieceCount) {
   let cubes = [{stickers: '', invalidPieceCount: 0, variants: []}];
   for (const face of FACES) {
-    cubes = appendFace(cubes, face, listFaceVariants(stickers, face));
+    cubes = appendFace(cubes, face, listFaceVariants(stickers, face), maxInvalidPieceCount);
   }
   return cubes.map(({variants, ...cube}) => ({
     ...cube,

@@ -1,6 +1,6 @@
 import {getCubeIndex, getFaceStickerIndexes} from '../cube';
 
-/** The orientation of each capture; `frontFace` faces the camera. Each is one quarter rotation on. */
+/** The orientation of each capture, a quarter rotation apart; `frontFace` faces the camera. */
 export const SCAN_STEPS = [
   {topFace: 'F', frontFace: 'D'},
   {topFace: 'U', frontFace: 'F'},
