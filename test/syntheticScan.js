@@ -21,7 +21,7 @@ export const SCRAMBLED_STICKERS = 'FLLRUFBFUBLDRRDBFFDDRBFURULFLULDUDRDLBRRLULDU
 
 const EVEN_EXPOSURES = [1, 1, 1, 1, 1, 1];
 
-/** `tint` scales the channels, `exposures` the faces in URFDLB order; `noise` is in 8-bit levels. */
+/** `tint` scales the channels, `exposures` the faces (URFDLB); `noise` is in 8-bit levels. */
 export const LIGHTINGS = {
   daylight: {tint: [1, 1, 1], exposures: EVEN_EXPOSURES, noise: 4},
   warmLamp: {tint: [1, 0.8, 0.55], exposures: EVEN_EXPOSURES, noise: 4},
@@ -118,7 +118,7 @@ export function createFaceSamples(stickers, orientation, options = {}) {
   return Array.from({length: 9}, (_, cellIndex) => getColor(cellIndex, 0.5, 0.5));
 }
 
-/** Returns `{data, width, height}`: a square RGBA image of `options.size` pixels that a face fills. */
+/** Returns `{data, width, height}`: an RGBA image of one face, `options.size` pixels square. */
 export function createFaceImage(stickers, orientation, {size = 120, ...options} = {}) {
   const getColor = createFaceShader(stickers, orientation, options);
   const data = new Uint8Array(size * size * 4);

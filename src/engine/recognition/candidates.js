@@ -1,5 +1,5 @@
-// A candidate is one way to build a cube from the samples:
-// `{layout, stickers, faceTurns, rotationCost, invalidPieceCount}`. A repair adds `repairedIndexes`.
+// A candidate is one way to build a cube from the samples: `{layout, stickers, faceTurns,
+// rotationCost, invalidPieceCount}`. A repair adds `repairedIndexes`.
 import {FACES, SOLVED_STICKERS, getFaceByColor} from '../cube';
 import {getConfidence} from './confidence';
 import {countInvalidPieces, getRotatedIndexes, searchRotations} from './rotationSearch';

@@ -22,7 +22,7 @@ function scanCube(stickers, options) {
   return assembleScan(createCaptures(stickers, options));
 }
 
-/** Returns the orientations that following the arrows gives when the whole cube is held otherwise. */
+/** Returns the orientations of a scan that follows the arrows on a cube held in `orientation`. */
 function listArrowOrientations(orientation) {
   const viewStickers = getViewStickers(SOLVED_STICKERS, orientation);
   return SCAN_STEPS.map(({topFace, frontFace}) => ({
