@@ -41,6 +41,7 @@ module.exports = defineConfig([
     settings: {'import/resolver': {node: {extensions: ['.js', '.jsx']}}},
     rules: {
       curly: 'error',
+      'import/named': 'error',
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', {ignoreRestSiblings: true}],

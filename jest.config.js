@@ -6,7 +6,6 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/react-native-skia',
   '@reduxjs/toolkit',
   '@lobehub',
-  'culori',
   'immer',
   'react-redux',
   'standard-navigation',

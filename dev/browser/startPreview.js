@@ -1,5 +1,8 @@
 import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/module/web';
 
+const icon = require('../../src/assets/icons/icon.png');
+document.head.append(Object.assign(document.createElement('link'), {rel: 'icon', href: icon.uri}));
+
 // Skia binds to CanvasKit when it is first imported, so the app is required only afterward.
 LoadSkiaWeb({locateFile: () => require('canvaskit-wasm/bin/full/canvaskit.wasm')}).then(() => {
   const {registerApp} = require('../registerApp');

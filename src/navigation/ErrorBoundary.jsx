@@ -19,7 +19,7 @@ export class ErrorBoundary extends Component {
         title="Oops, we got dizzy!"
         message="Your stars and your cube are safe."
         actions={
-          <Button title="Home" icon="home" onPress={() => this.setState({hasError: false})} />
+          <Button title="Home" icon="house" onPress={() => this.setState({hasError: false})} />
         }
       />
     );

@@ -1,6 +1,6 @@
 import {Fredoka_500Medium} from '@expo-google-fonts/fredoka/500Medium';
 import {Fredoka_600SemiBold} from '@expo-google-fonts/fredoka/600SemiBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
+import FontAwesome6 from '@expo/vector-icons/FontAwesome6';
 import {useFonts} from 'expo-font';
 import {useEffect} from 'react';
 import {AccessibilityInfo} from 'react-native';
@@ -13,7 +13,7 @@ import {FONTS} from '../theme/tokens';
 const FONT_SOURCES = {
   [FONTS.medium]: Fredoka_500Medium,
   [FONTS.semiBold]: Fredoka_600SemiBold,
-  ...Ionicons.font,
+  ...FontAwesome6.font,
 };
 
 /** Runs the launch tasks and keeps the device slice current. Returns whether screens can show. */

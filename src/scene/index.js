@@ -2,6 +2,7 @@ export {REST_FRAME, getVisibleArrowMove} from './animation/sceneController';
 export * from './animation/segments';
 export * from './animation/useSceneController';
 export * from './CubeCanvas';
+export * from './CubeShadow';
 export * from './rendering/skiaDrawing';
 export * from './rendering/useArtImages';
 export * from './SceneViewport';

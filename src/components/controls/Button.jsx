@@ -19,7 +19,7 @@ export function Button({
 }) {
   const {fill, edge, content} = useSurface().buttons[variant];
   const {scale} = useWindowLayout();
-  const iconName = isBusy ? 'hourglass' : icon;
+  const iconName = isBusy ? 'hourglass-half' : icon;
   const borderRadius = RADIUS.button * scale;
   const minHeight = SIZES.buttonHeight * scale - SIZES.bottomEdge;
 

@@ -1,17 +1,21 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import FontAwesome6 from '@expo/vector-icons/FontAwesome6';
 import {StyleSheet, View} from 'react-native';
 import {RADIUS} from '../../theme/tokens';
 import {useSurface} from '../layout/SurfaceContext';
 import {useWindowLayout} from '../layout/WindowLayoutProvider';
 
+// The glyphs have no padding of their own.
+const GLYPH_FRACTION = 0.85;
+
 export function Icon({name, size = 24, color}) {
   const surface = useSurface();
   const {scale} = useWindowLayout();
   return (
-    <Ionicons
+    <FontAwesome6
       aria-hidden
       name={name}
-      size={Math.round(size * scale)}
+      solid
+      size={Math.round(size * scale * GLYPH_FRACTION)}
       color={color ?? surface.text}
     />
   );

@@ -5,7 +5,7 @@ import {RadialBackground} from './RadialBackground';
 import {SurfaceContext} from './SurfaceContext';
 import {TwoPaneLayout} from './TwoPaneLayout';
 
-/** The root of every screen. It takes the props of `TwoPaneLayout`; `children` are overlays. */
+/** Every screen's root. It takes the props of `TwoPaneLayout`; `children` are sheets or effects. */
 export function Screen({surface = 'light', children, ...layoutProps}) {
   const colors = SURFACES[surface];
   return (
@@ -13,8 +13,8 @@ export function Screen({surface = 'light', children, ...layoutProps}) {
       <View style={[styles.screen, {backgroundColor: colors.background}]}>
         <StatusBar style={colors.statusBarStyle} />
         {surface === 'scene' && <RadialBackground colors={GRADIENTS.sceneBackground} />}
-        <TwoPaneLayout {...layoutProps} />
         {children}
+        <TwoPaneLayout {...layoutProps} />
       </View>
     </SurfaceContext>
   );

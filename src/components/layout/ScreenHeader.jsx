@@ -7,7 +7,7 @@ import {useWindowLayout} from './WindowLayoutProvider';
 
 export function BackButton({label = 'Back', onPress}) {
   const navigation = useNavigation();
-  return <IconButton icon="chevron-back" label={label} onPress={onPress ?? navigation.goBack} />;
+  return <IconButton icon="chevron-left" label={label} onPress={onPress ?? navigation.goBack} />;
 }
 
 /** `children` replace the title; `trailing` is the control at the right end. */

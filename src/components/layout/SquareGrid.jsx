@@ -6,19 +6,21 @@ const GAP = SPACING.sm;
 
 function getCellSize({width, height}, cellCount, columnCount) {
   const rowCount = Math.ceil(cellCount / columnCount);
-  return Math.floor(Math.min((width + GAP) / columnCount, (height + GAP) / rowCount) - GAP);
+  return Math.max(
+    0,
+    Math.floor(Math.min((width + GAP) / columnCount, (height + GAP) / rowCount) - GAP),
+  );
 }
 
 /** Takes the free space and gives each of `children`, a keyed array, the largest equal square. */
 export function SquareGrid({children}) {
   const [size, handleLayout] = useMeasuredSize();
-  const cellSize = Math.max(
-    0,
-    ...children.map((_, index) => getCellSize(size, children.length, index + 1)),
-  );
+  const cellSizes = children.map((_, index) => getCellSize(size, children.length, index + 1));
+  const cellSize = Math.max(0, ...cellSizes);
+  const columnCount = cellSizes.indexOf(cellSize) + 1;
   return (
     <View style={styles.container} onLayout={handleLayout}>
-      <View style={styles.grid}>
+      <View style={[styles.grid, {width: columnCount * (cellSize + GAP)}]}>
         {children.map(child => (
           <View key={child.key} style={{width: cellSize, height: cellSize}}>
             {child}
@@ -30,13 +32,11 @@ export function SquareGrid({children}) {
 }
 
 const styles = StyleSheet.create({
-  container: {flex: 1, alignSelf: 'stretch'},
+  container: {flex: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center'},
   grid: {
     position: 'absolute',
-    inset: -1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignContent: 'center',
     justifyContent: 'center',
     gap: GAP,
   },

@@ -22,7 +22,7 @@ export function CubeChoiceGrid({choices, colorScheme}) {
           <CubePicture viewStickers={viewStickers} colorScheme={colorScheme} />
           {isSelected && (
             <View style={styles.check}>
-              <IconDisc name="checkmark" variant="confirm" size={30} />
+              <IconDisc name="check" variant="confirm" size={30} />
             </View>
           )}
         </Tile>

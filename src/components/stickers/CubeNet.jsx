@@ -29,9 +29,9 @@ function getFacePosition(face) {
 }
 
 /** Lays the six results of `renderFace(face)` out as an unfolded cube that takes the free space. */
-export function NetLayout({flex, selectedFace, renderFace}) {
+export function NetLayout({selectedFace, renderFace}) {
   return (
-    <FitBox flex={flex} aspectRatio={COLUMN_COUNT / ROW_COUNT}>
+    <FitBox aspectRatio={COLUMN_COUNT / ROW_COUNT}>
       {FACES.map(face => (
         <View key={face} style={[styles.cell, getFacePosition(face)]}>
           {face === selectedFace && <View style={styles.selection} />}
@@ -59,10 +59,9 @@ const NetFace = memo(function NetFace({
   );
 });
 
-export function CubeNet({flex, selectedFace, stickers, ...faceProps}) {
+export function CubeNet({selectedFace, stickers, ...faceProps}) {
   return (
     <NetLayout
-      flex={flex}
       selectedFace={selectedFace}
       renderFace={face => (
         <NetFace face={face} faceStickers={getFaceStickers(stickers, face)} {...faceProps} />

@@ -1,6 +1,6 @@
-import {memo} from 'react';
+import {memo, useId} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {G, Path, Svg} from 'react-native-svg';
+import {Defs, G, LinearGradient, Path, Stop, Svg} from 'react-native-svg';
 import {useSelector} from 'react-redux';
 import {DEFAULT_VIEW_ANGLES, STANDARD_COLOR_SCHEME, getColorNames} from '../../engine';
 import {selectThemeArt} from '../../store/slices/settingsSlice';
@@ -11,10 +11,25 @@ import {getArrowPaths, getPictureBlocks} from './cubePictureGeometry';
 import {StickerArtShape} from './StickerShape';
 
 // The viewport without the margin that only a turning layer needs.
-const VIEW_BOX = '5 7 90 90';
+const VIEW_BOX = '3.5 5.5 93 93';
 
 function joinPaths(stickers) {
   return stickers.map(sticker => sticker.path).join('');
+}
+
+function Sheen({path}) {
+  const gradientId = useId();
+  return (
+    <>
+      <Defs>
+        <LinearGradient id={gradientId} x1="0%" y1="0%" x2="70%" y2="80%">
+          <Stop offset={0} stopColor={COLORS.white} stopOpacity={0.22} />
+          <Stop offset={1} stopColor={COLORS.white} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      <Path d={path} fill={`url(#${gradientId})`} />
+    </>
+  );
 }
 
 function Block({bodyPath, stickers, colorNames, art}) {
@@ -30,6 +45,7 @@ function Block({bodyPath, stickers, colorNames, art}) {
           fill={STICKER_COLORS[colorName]}
         />
       ))}
+      <Sheen path={joinPaths(stickers)} />
       {artStickers.map(({index, artTransform}) => (
         <G key={index} transform={artTransform}>
           <StickerArtShape source={art[colorNames[index]]} />

@@ -93,8 +93,9 @@ function createBlock(layers, viewAngles) {
 function createTwistedBlocks(viewAngles, topLayerDegrees) {
   const lowerBlock = createBlock([-1, 0], viewAngles);
   const cutPlane = {...getStickerPlane(getCenterIndex('U')), center: [0, CUBE_HALF_SIZE - 1, 0]};
-  const cutPath = createPolygonPath(
-    projectSquare(cutPlane, 2 * CUBE_HALF_SIZE * CORE_SCALE, viewAngles),
+  const cutPath = createRoundedPath(
+    projectSquare(cutPlane, 2 * CUBE_HALF_SIZE, viewAngles),
+    CUBIE_CORNER_FRACTION / 3,
   );
   return [
     {...lowerBlock, bodyPath: lowerBlock.bodyPath + cutPath},

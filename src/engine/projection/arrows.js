@@ -23,15 +23,21 @@ export const ARROW_OUTLINES = {
     [-1.1, -0.11],
   ],
   curved: createArcOutline({radius: 1, halfWidth: 0.11, halfAngle: 1.95, headAngle: 0.55}),
-  orbit: createArcOutline({radius: 2.35, halfWidth: 0.26, halfAngle: 0.95, headAngle: 0.42}),
+  orbit: createArcOutline({
+    radius: 3.2,
+    apexY: 1.35,
+    halfWidth: 0.17,
+    halfAngle: 0.76,
+    headAngle: 0.26,
+  }),
 };
 
-function createArcOutline({radius, halfWidth, halfAngle, headAngle}) {
+function createArcOutline({radius, apexY = radius, halfWidth, halfAngle, headAngle}) {
   const headHalfWidth = halfWidth * 2.7;
   const neckAngle = halfAngle - headAngle;
   const getPoint = (angle, offset) => [
     (radius + offset) * Math.sin(angle),
-    (radius + offset) * Math.cos(angle),
+    (radius + offset) * Math.cos(angle) + apexY - radius,
   ];
   const shaftAngles = Array.from(
     {length: ARC_SEGMENT_COUNT + 1},
@@ -52,9 +58,12 @@ export function getTravelDirection(radial, {axis, quarterTurns}) {
   return scaleVector(tangent, Math.sign(quarterTurns) / Math.hypot(...tangent));
 }
 
+// The arrow faces the camera, and bends as a ring around the rotation's axis would appear to.
 function getOrbitArrow(rotation, viewAngles) {
-  const xAxis = getTravelDirection(getCameraDirection(viewAngles), rotation);
-  const yAxis = scaleVector(getTravelDirection(xAxis, rotation), -1);
+  const cameraDirection = getCameraDirection(viewAngles);
+  const xAxis = getTravelDirection(cameraDirection, rotation);
+  const bendSign = Math.sign(rotation.quarterTurns * cameraDirection[rotation.axis]);
+  const yAxis = scaleVector(getCrossProduct(cameraDirection, xAxis), bendSign);
   return {shape: 'orbit', plane: {center: [0, 0, 0], xAxis, yAxis}};
 }
 

@@ -13,16 +13,16 @@ export const selectFlaggedIndexes = createSelector(
     scan ? [...stickerIndexes, ...scan.flaggedIndexes, ...scan.unconfirmedIndexes] : stickerIndexes,
 );
 
-/** Returns what Cube Review has to settle first: 'ambiguous', 'unconfirmed', 'invalid' or 'valid'. */
+/** Returns what Cube Review has to settle first: 'invalid', 'ambiguous', 'unconfirmed' or 'valid'. */
 export const selectReviewStatus = createSelector(
   [selectDraftCube, selectDraftValidation],
-  ({stickers, scan}, {isValid}) => {
-    if (scan?.ambiguousFaces.length > 0 && stickers === scan.stickers) {
+  ({scan}, {isValid}) => {
+    if (!isValid) {
+      return 'invalid';
+    }
+    if (scan?.ambiguousFaces.length > 0) {
       return 'ambiguous';
     }
-    if (scan?.unconfirmedIndexes.length > 0) {
-      return 'unconfirmed';
-    }
-    return isValid ? 'valid' : 'invalid';
+    return scan?.unconfirmedIndexes.length > 0 ? 'unconfirmed' : 'valid';
   },
 );

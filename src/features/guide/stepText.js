@@ -31,8 +31,8 @@ export function getStepText(step, colorScheme) {
     }
     default:
       return {
-        caption: 'That was the last turn!',
-        narration: 'That was the last turn! Is your cube solved?',
+        caption: 'All turns done!',
+        narration: 'All turns done! Is your cube solved?',
       };
   }
 }

@@ -34,7 +34,10 @@ export const CREDITS = [
     title: 'Fredoka',
     text: 'Typeface. Copyright 2016 The Fredoka Project Authors, SIL Open Font License 1.1.',
   },
-  {title: 'Ionicons', text: 'Icons. Copyright Ionic, MIT License.'},
+  {
+    title: 'Font Awesome Free',
+    text: 'Icons. Copyright Fonticons, Inc., SIL Open Font License 1.1.',
+  },
   {
     title: 'Open-source software',
     text: 'React, React Native, Expo, React Navigation, Redux Toolkit, three.js, Valibot, munkres, and React Native’s Skia, SVG, Screens, Safe Area, Slider, Async Storage, Gesture Handler and Reanimated libraries: MIT License, copyright their authors. Skia: BSD 3-Clause License, copyright Google.',

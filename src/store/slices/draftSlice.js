@@ -100,6 +100,10 @@ export const draftSlice = createSlice({
       editCube(drafts, {stickers: scan.stickers, colorScheme: scan.colorScheme, scan});
     },
 
+    confirmFaceRotations(drafts) {
+      drafts[drafts.activeId].cube.scan.ambiguousFaces = [];
+    },
+
     undoEdit(drafts) {
       const draft = drafts[drafts.activeId];
       draft.cube = draft.undoStack.pop() ?? draft.cube;
@@ -115,6 +119,7 @@ export const {
   fillDraft,
   swapCenterColors,
   loadScan,
+  confirmFaceRotations,
   undoEdit,
 } = draftSlice.actions;
 

@@ -15,7 +15,7 @@ import {
 import {LESSONS, STAGES, STANDARD_COLOR_SCHEME} from '../../../engine';
 import {selectProgress} from '../../../store';
 import {SPACING} from '../../../theme/tokens';
-import {LessonStartPicture} from './LessonIntroSheet';
+import {LessonPicture} from './LessonPictures';
 
 function LessonCard({lesson, starCount, isNext, onPress}) {
   return (
@@ -24,7 +24,7 @@ function LessonCard({lesson, starCount, isNext, onPress}) {
       color={isNext ? 'purple' : 'neutral'}
       onPress={onPress}
       contentStyle={styles.card}>
-      <LessonStartPicture lesson={lesson} size={72} />
+      <LessonPicture lesson={lesson} size={72} />
       <View style={styles.text}>
         <AppText variant="title">{lesson.title}</AppText>
         <StarRating starCount={starCount} />

@@ -32,7 +32,7 @@ export function MapCard({isOpen, controller, showsCue}) {
         onPress={() => dispatch(toggleMap())}
         style={[styles.toggle, !isOpen && styles.fullCardToggle]}>
         <View style={styles.toggleIcon}>
-          <Icon name={isOpen ? 'contract' : 'expand'} size={20} />
+          <Icon name={isOpen ? 'compress' : 'expand'} size={20} />
         </View>
       </SpringPressable>
     </View>

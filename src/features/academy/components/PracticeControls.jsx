@@ -10,7 +10,7 @@ export function PracticeControls({tools, isSearching, onHint}) {
         {toolButtons}
         <IconButton
           label="Hint"
-          icon={isSearching ? 'hourglass' : 'bulb'}
+          icon={isSearching ? 'hourglass-half' : 'lightbulb'}
           variant="hint"
           size={72}
           onPress={onHint}
@@ -24,7 +24,7 @@ export function PracticeControls({tools, isSearching, onHint}) {
       <Button
         flex={1}
         title="Hint"
-        icon={isSearching ? 'hourglass' : 'bulb'}
+        icon={isSearching ? 'hourglass-half' : 'lightbulb'}
         variant="hint"
         onPress={onHint}
       />

@@ -13,7 +13,7 @@ import {
   parseMove,
   projectPlanePoint,
 } from '../../../engine';
-import {CubeCanvas, SceneViewport} from '../../../scene';
+import {CubeCanvas, CubeShadow, SceneViewport} from '../../../scene';
 import {getRestViewAngles} from '../lessonContent';
 import {GestureCue} from './GestureCue';
 
@@ -47,6 +47,7 @@ export function PracticeCube({round, controller, hintSentence, showsCue}) {
       onAccessibilityAction={event =>
         controller.turnLayer(parseMove(event.nativeEvent.actionName))
       }>
+      <CubeShadow />
       <CubeCanvas scene={controller.scene} />
       {showsCue && <GestureCue gestureName="cubeSwipe" points={getCuePoints(round)} />}
     </SceneViewport>

@@ -39,7 +39,7 @@ export function PracticeScreen() {
 
   const undoTool = {
     label: 'Undo',
-    icon: 'arrow-undo',
+    icon: 'rotate-left',
     isDisabled: round.moveHistory.length === 0,
     onPress: controller.undoMove,
   };
@@ -109,7 +109,7 @@ export function PracticeScreen() {
           illustration="star"
           title="Leave this round?"
           message="Finish it to get your stars."
-          confirm={{title: 'Leave', icon: 'exit', onPress: lifecycle.confirmExit}}
+          confirm={{title: 'Leave', icon: 'door-open', onPress: lifecycle.confirmExit}}
           cancel={{title: 'Stay', icon: 'play', onPress: lifecycle.cancelExit}}
         />
       )}

@@ -72,7 +72,9 @@ export function RoundResultScreen({navigation, route}) {
       primary={
         <>
           {!isSideBySide && summary}
-          <GoalPicture goal={goal} />
+          <View style={styles.picture}>
+            <GoalPicture goal={goal} />
+          </View>
         </>
       }
       secondary={
@@ -83,7 +85,7 @@ export function RoundResultScreen({navigation, route}) {
             <Button
               flex={1}
               title="Again"
-              icon="refresh"
+              icon="rotate-right"
               variant="secondary"
               onPress={() => openRound({mode, lessonId, scrambleLevel})}
             />
@@ -107,6 +109,7 @@ export function RoundResultScreen({navigation, route}) {
 }
 
 const styles = StyleSheet.create({
+  picture: {flex: 1, marginHorizontal: '12%'},
   bestTime: {alignSelf: 'center', maxWidth: '100%'},
   bestTimeText: {flexShrink: 1},
 });

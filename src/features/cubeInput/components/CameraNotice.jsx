@@ -16,7 +16,7 @@ export function CameraNotice({notice, children}) {
           {children}
           <Button
             title="Manual"
-            icon="color-palette"
+            icon="palette"
             variant={children ? 'secondary' : 'primary'}
             onPress={() => navigation.popTo('Editor', {face: FIRST_EDITOR_FACE})}
           />

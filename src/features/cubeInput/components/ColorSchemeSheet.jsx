@@ -44,13 +44,7 @@ export function ColorSchemeSheet({onClose}) {
       title="Match your cube’s middles"
       onClose={onClose}
       actions={
-        <Button
-          flex={1}
-          title="That’s my cube"
-          icon="checkmark"
-          variant="confirm"
-          onPress={onClose}
-        />
+        <Button flex={1} title="That’s my cube" icon="check" variant="confirm" onPress={onClose} />
       }>
       <SheetBody picture={<NetLayout selectedFace={selectedFace} renderFace={renderCenter} />}>
         <AppText isSecondary isCentered>

@@ -39,7 +39,7 @@ export function EditorToolsSheet({onClose}) {
       </Row>
       <Button
         title="My cube’s colors are different"
-        icon="color-filter"
+        icon="shuffle"
         variant="secondary"
         onPress={() => setIsEditingScheme(true)}
       />

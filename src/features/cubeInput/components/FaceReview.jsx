@@ -45,7 +45,7 @@ export function FaceReviewControls({onRetake, onAccept}) {
   return (
     <>
       <Panel isRow>
-        <Illustration name="pointingHand" size={56} />
+        <Illustration name="pointingHand" size={72} />
         <View style={styles.text}>
           <AppText variant="title">{QUESTION}</AppText>
           <AppText variant="caption" isSecondary>
@@ -55,7 +55,7 @@ export function FaceReviewControls({onRetake, onAccept}) {
       </Panel>
       <Row>
         <Button flex={1} title="Retake" icon="camera" variant="secondary" onPress={onRetake} />
-        <Button flex={2} title="Accept" icon="checkmark" variant="confirm" onPress={onAccept} />
+        <Button flex={2} title="Accept" icon="check" variant="confirm" onPress={onAccept} />
       </Row>
     </>
   );

@@ -1,7 +1,14 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {FitBox, IconButton, Screen, ScreenHeader, useWindowLayout} from '../../../components';
+import {
+  Column,
+  FitBox,
+  IconButton,
+  Screen,
+  ScreenHeader,
+  useWindowLayout,
+} from '../../../components';
 import {useDoubleTapGuard, useIsAppActive} from '../../../hooks';
 import {
   acceptCapture,
@@ -18,12 +25,15 @@ import {GridOverlay} from './GridOverlay';
 import {ScanHint} from './ScanHint';
 import {ScanStrip} from './ScanStrip';
 
+// Both sets of controls take this height, so the face stays in place between capture and review.
+const CONTROLS_HEIGHT = 212;
+
 /** The Scan screen while the camera works. `faceCapture` is the result of `useFaceCapture`. */
 export function FaceScanner({faceCapture, isTorchOn, onToggleTorch}) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const guardTap = useDoubleTapGuard();
-  const {isSideBySide} = useWindowLayout();
+  const {isSideBySide, scale} = useWindowLayout();
   const isFocused = useIsFocused();
   const isActive = useIsAppActive();
   const {captures, stepIndex, pendingCapture} = useSelector(selectScan);
@@ -53,7 +63,7 @@ export function FaceScanner({faceCapture, isTorchOn, onToggleTorch}) {
   const torchButton = (
     <IconButton
       role="switch"
-      icon="flash"
+      icon="bolt"
       label="Light"
       aria-checked={isTorchOn}
       variant={isTorchOn ? 'hint' : 'tonal'}
@@ -98,25 +108,27 @@ export function FaceScanner({faceCapture, isTorchOn, onToggleTorch}) {
       secondary={
         <>
           {isSideBySide && strip}
-          {pendingCapture ? (
-            <FaceReviewControls
-              onRetake={guardTap(() => dispatch(retakeCapture()))}
-              onAccept={guardTap(acceptFace)}
-            />
-          ) : (
-            <>
-              <ScanHint stepView={stepView} />
-              <IconButton
-                icon="camera"
-                label="Take picture"
-                variant="white"
-                size={78}
-                isDisabled={!faceCapture.canCapture}
-                style={styles.shutter}
-                onPress={guardTap(faceCapture.captureFace)}
+          <Column justify="space-between" style={{minHeight: CONTROLS_HEIGHT * scale}}>
+            {pendingCapture ? (
+              <FaceReviewControls
+                onRetake={guardTap(() => dispatch(retakeCapture()))}
+                onAccept={guardTap(acceptFace)}
               />
-            </>
-          )}
+            ) : (
+              <>
+                <ScanHint stepView={stepView} />
+                <IconButton
+                  icon="camera"
+                  label="Take picture"
+                  variant="white"
+                  size={78}
+                  isDisabled={!faceCapture.canCapture}
+                  style={styles.shutter}
+                  onPress={guardTap(faceCapture.captureFace)}
+                />
+              </>
+            )}
+          </Column>
         </>
       }
     />

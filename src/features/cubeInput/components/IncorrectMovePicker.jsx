@@ -87,7 +87,7 @@ export function IncorrectMovePicker({isBusy, onSelectFace, onDone}) {
                 <Button
                   flex={1}
                   title="Paint"
-                  icon="color-palette"
+                  icon="palette"
                   variant="secondary"
                   onPress={() => onSelectFace(orientation.frontFace)}
                 />
@@ -101,13 +101,7 @@ export function IncorrectMovePicker({isBusy, onSelectFace, onDone}) {
               </Row>
             </View>
           </Row>
-          <Button
-            title="Done"
-            icon="checkmark"
-            variant="confirm"
-            isBusy={isBusy}
-            onPress={onDone}
-          />
+          <Button title="Done" icon="check" variant="confirm" isBusy={isBusy} onPress={onDone} />
         </>
       }
     />

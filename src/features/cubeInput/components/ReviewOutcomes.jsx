@@ -1,9 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
-import {useSelector} from 'react-redux';
+import {ScrollView, StyleSheet} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
 import {Button, ConfirmSheet, MessageCard, Row, formatCount} from '../../../components';
 import {useNarration, useTimeout} from '../../../hooks';
-import {selectGuide, selectIsFixDraft} from '../../../store';
+import {confirmFaceRotations, selectGuide, selectIsFixDraft} from '../../../store';
 import {selectDraftValidation} from '../draftSelectors';
 import {useGuideLauncher} from '../hooks/useGuideLauncher';
 import {getErrorMessage, getReadyMessage} from '../reviewMessages';
@@ -19,30 +20,28 @@ const THINKING_MESSAGE = {
   detail: 'Finding the way for your cube.',
 };
 
-function Outcome({message: {parentNote, ...message}, action, onEdit}) {
+function Outcome({message: {parentNote, ...message}, action, secondaryAction}) {
   useNarration(action.isBusy ? null : `${message.title} ${message.detail ?? ''}`);
   return (
     <>
-      <MessageCard
-        color="yellow"
-        illustration="magnifier"
-        detail={`Grown-ups: ${parentNote}`}
-        {...message}
-      />
+      <ScrollView alwaysBounceVertical={false} style={styles.message}>
+        <MessageCard
+          color="yellow"
+          illustration="magnifier"
+          {...message}
+          detail={parentNote ? `Grown-ups: ${parentNote}` : message.detail}
+        />
+      </ScrollView>
       <Row>
-        {onEdit && (
-          <Button
-            flex={1}
-            label="Change colors"
-            icon="color-palette"
-            variant="secondary"
-            onPress={onEdit}
-          />
-        )}
+        {secondaryAction && <Button flex={1} variant="secondary" {...secondaryAction} />}
         <Button flex={5} {...action} />
       </Row>
     </>
   );
+}
+
+function createEditAction(onEdit) {
+  return {label: 'Change colors', icon: 'palette', onPress: onEdit};
 }
 
 function InvalidOutcome({cube, onEdit}) {
@@ -50,23 +49,28 @@ function InvalidOutcome({cube, onEdit}) {
   return (
     <Outcome
       message={getErrorMessage(errorCode, cube)}
-      action={{title: 'Check colors', icon: 'color-palette', onPress: onEdit}}
+      action={{title: 'Check colors', icon: 'palette', onPress: onEdit}}
     />
   );
 }
 
-function AmbiguousOutcome({cube, onEdit, onOpenFace}) {
+function AmbiguousOutcome({cube, onOpenFace}) {
+  const dispatch = useDispatch();
   const {ambiguousFaces} = cube.scan;
-  const colorNames = ambiguousFaces.map(face => cube.colorScheme[face]).join(' and ');
+  const colorNames = ambiguousFaces.map(face => cube.colorScheme[face]).join(', ');
   return (
     <Outcome
       message={{
         illustration: 'camera',
-        title: 'One more picture, please',
-        detail: `Retake ${colorNames}, held just like the little cube shows.`,
+        title: 'Is this your cube?',
+        detail: `It fits in two ways. If it looks different, retake these sides: ${colorNames}.`,
       }}
       action={{title: 'Retake', icon: 'camera', onPress: () => onOpenFace(ambiguousFaces[0])}}
-      onEdit={onEdit}
+      secondaryAction={{
+        title: 'It matches',
+        icon: 'check',
+        onPress: () => dispatch(confirmFaceRotations()),
+      }}
     />
   );
 }
@@ -81,8 +85,12 @@ function UnconfirmedOutcome({cube, onEdit}) {
           title: 'Almost there!',
           detail: `Help me check ${formatCount(unconfirmedIndexes.length, 'square')}.`,
         }}
-        action={{title: 'Check squares', icon: 'search', onPress: () => setIsSheetOpen(true)}}
-        onEdit={onEdit}
+        action={{
+          title: 'Check squares',
+          icon: 'magnifying-glass',
+          onPress: () => setIsSheetOpen(true),
+        }}
+        secondaryAction={createEditAction(onEdit)}
       />
       {isSheetOpen && (
         <StickerConfirmationSheet
@@ -129,7 +137,7 @@ function ValidOutcome({cube, onEdit}) {
           isBusy: isSolving,
           onPress: requestStart,
         }}
-        onEdit={cube.scan && onEdit}
+        secondaryAction={cube.scan && createEditAction(onEdit)}
       />
       {isConfirming && (
         <ConfirmSheet
@@ -151,3 +159,7 @@ export const REVIEW_OUTCOMES = {
   invalid: InvalidOutcome,
   valid: ValidOutcome,
 };
+
+const styles = StyleSheet.create({
+  message: {flexGrow: 0},
+});

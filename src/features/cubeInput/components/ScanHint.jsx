@@ -31,7 +31,7 @@ export function ScanHint({stepView}) {
               size={PICTURE_SIZE}
               label={getMoveCaption(rotationMove)}
             />
-            <Icon name="caret-forward" size={16} />
+            <Icon name="caret-right" size={16} />
           </>
         )}
         <CubePicture viewStickers={viewStickers} size={PICTURE_SIZE} />

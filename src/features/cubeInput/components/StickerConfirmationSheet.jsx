@@ -27,7 +27,7 @@ export function StickerConfirmationSheet({stickerIndex, onClose}) {
         <Button
           flex={1}
           title="Yes"
-          icon="checkmark"
+          icon="check"
           variant="confirm"
           onPress={() => confirmColor(shownColor)}
         />

@@ -84,11 +84,11 @@ export function StickerEditor({face, isBusy, onSelectFace, onBack, onDone}) {
       <Button
         flex={1}
         label="More ways to paint"
-        icon="color-wand"
+        icon="wand-magic-sparkles"
         variant="secondary"
         onPress={() => setAreToolsOpen(true)}
       />
-      <Button flex={6} title="Done" icon="checkmark" isBusy={isBusy} onPress={checkCube} />
+      <Button flex={6} title="Done" icon="check" isBusy={isBusy} onPress={checkCube} />
     </Row>
   );
 
@@ -101,7 +101,7 @@ export function StickerEditor({face, isBusy, onSelectFace, onBack, onDone}) {
           onBack={onBack}
           trailing={
             <IconButton
-              icon="arrow-undo"
+              icon="rotate-left"
               label="Undo"
               isDisabled={!canUndo}
               onPress={() => dispatch(undoEdit())}
@@ -126,7 +126,7 @@ export function StickerEditor({face, isBusy, onSelectFace, onBack, onDone}) {
         <>
           <Row flex={1} style={styles.faceRow}>
             <IconButton
-              icon="chevron-back"
+              icon="chevron-left"
               label="Previous side"
               onPress={() => onSelectFace(getAdjacentEditorFace(face, -1))}
             />
@@ -139,7 +139,7 @@ export function StickerEditor({face, isBusy, onSelectFace, onBack, onDone}) {
               }
             />
             <IconButton
-              icon="chevron-forward"
+              icon="chevron-right"
               label="Next side"
               onPress={() => onSelectFace(getAdjacentEditorFace(face, 1))}
             />

@@ -41,7 +41,7 @@ export function CameraAccessScreen({navigation}) {
     <CameraNotice notice={NOTICE}>
       <Button
         title={canAskAgain ? 'Allow camera' : 'Open Settings'}
-        icon={canAskAgain ? 'camera' : 'settings'}
+        icon={canAskAgain ? 'camera' : 'gear'}
         onPress={requestAccess}
       />
     </CameraNotice>

@@ -43,7 +43,7 @@ export function InputChoiceScreen({navigation}) {
           {cameraAccess === 'denied' && (
             <Button
               title="Ask a grown-up"
-              icon="lock-closed"
+              icon="lock"
               variant="secondary"
               onPress={() => openInputScreen('ParentalGate', {targetRoute: 'CameraAccess'})}
             />

@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {CubeNet, ScenePanel, Screen, ScreenHeader} from '../../../components';
 import {STICKER_GEOMETRY, getCenterIndex} from '../../../engine';
@@ -51,15 +52,21 @@ export function ReviewScreen({navigation}) {
       }
       secondary={
         <>
-          <CubeNet
-            stickers={cube.stickers}
-            colorScheme={cube.colorScheme}
-            flaggedIndexes={flaggedIndexes}
-            onPressSticker={index => openFace(STICKER_GEOMETRY[index].face)}
-          />
+          <View style={styles.net}>
+            <CubeNet
+              stickers={cube.stickers}
+              colorScheme={cube.colorScheme}
+              flaggedIndexes={flaggedIndexes}
+              onPressSticker={index => openFace(STICKER_GEOMETRY[index].face)}
+            />
+          </View>
           <ReviewOutcome cube={cube} onEdit={openEditor} onOpenFace={openFace} />
         </>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  net: {flex: 1, minHeight: 140},
+});

@@ -24,7 +24,7 @@ export function ScanScreen({navigation}) {
         {cameraAccess !== 'missing' && (
           <Button
             title="Ask a grown-up"
-            icon="lock-closed"
+            icon="lock"
             onPress={() => navigation.navigate('ParentalGate', {targetRoute: 'CameraAccess'})}
           />
         )}
@@ -36,14 +36,14 @@ export function ScanScreen({navigation}) {
     return (
       <CameraNotice notice={CAMERA_NOTICES[problem.name]}>
         {problem.name === 'tooDark' && !isTorchOn ? (
-          <Button title="Turn on the light" icon="flash" onPress={retryWithTorch} />
+          <Button title="Turn on the light" icon="bolt" onPress={retryWithTorch} />
         ) : (
           <Button title="Try again" icon="camera" onPress={faceCapture.clearProblem} />
         )}
         {problem.name === 'duplicateFace' && (
           <Button
             title="It is a new side"
-            icon="checkmark"
+            icon="check"
             variant="secondary"
             onPress={() => faceCapture.reviewSamples(problem.samples)}
           />

@@ -24,7 +24,7 @@ export function BeforeAfterPair({segments, caption, colorScheme}) {
               />
               {!arrowMove && (
                 <View style={styles.resultMark}>
-                  <IconDisc name="checkmark" variant="confirm" size={28} />
+                  <IconDisc name="check" variant="confirm" size={28} />
                 </View>
               )}
             </Panel>

@@ -57,7 +57,7 @@ export function PlaybackControls({
     <Row justify="space-between" style={styles.controls}>
       <PlaybackSpeedButton playbackSpeed={playbackSpeed} onChange={onChangeSpeed} />
       <IconButton
-        icon="play-skip-back"
+        icon="backward-step"
         label="Step back"
         size={60}
         isDisabled={!canRevert}
@@ -72,13 +72,13 @@ export function PlaybackControls({
         onPress={onTogglePlaying}
       />
       <IconButton
-        icon="play-skip-forward"
+        icon="forward-step"
         label="Step forward"
         size={60}
         isDisabled={!canAdvance}
         onPress={onAdvance}
       />
-      <IconButton icon="refresh" label="Show again" onPress={onReplay} />
+      <IconButton icon="rotate-right" label="Show again" onPress={onReplay} />
     </Row>
   );
 }

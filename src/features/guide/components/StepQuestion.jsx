@@ -20,7 +20,7 @@ const QUESTIONS = {
     confirmTitle: 'Yes',
     fixTitle: 'Fix',
     variant: 'confirm',
-    icon: 'checkmark',
+    icon: 'check',
   },
   stageEnd: {
     text: 'Look what you made!',
@@ -45,7 +45,7 @@ export function StepQuestion({phase, onFix, onConfirm}) {
       <AppText isCentered>{text}</AppText>
       <Row>
         {fixTitle && (
-          <Button flex={1} title={fixTitle} icon="build" variant="secondary" onPress={onFix} />
+          <Button flex={1} title={fixTitle} icon="wrench" variant="secondary" onPress={onFix} />
         )}
         <Button flex={4} title={confirmTitle} icon={icon} variant={variant} onPress={onConfirm} />
       </Row>

@@ -1,8 +1,18 @@
 import {useEffect} from 'react';
-import {AppText, Button, Column, Confetti, Illustration, Screen} from '../../../components';
+import {
+  AppText,
+  Button,
+  Column,
+  Confetti,
+  Illustration,
+  Screen,
+  useWindowLayout,
+} from '../../../components';
 import {DEFAULT_VIEW_ANGLES} from '../../../engine';
 import {useNarration, useSound} from '../../../hooks';
 import {CubeCanvas, SceneViewport, createTiltSegment, useSceneController} from '../../../scene';
+
+const MESSAGE_MARGIN_SHARE = 0.06;
 
 const FULL_ROTATION = {
   ...createTiltSegment(
@@ -14,6 +24,7 @@ const FULL_ROTATION = {
 
 export function GuideCompleteScreen({navigation, route}) {
   const {colorScheme, wasAlreadySolved} = route.params;
+  const {contentHeight} = useWindowLayout();
   const scene = useSceneController();
   const playSound = useSound();
   const title = wasAlreadySolved ? 'Already solved!' : 'You solved it!';
@@ -30,7 +41,7 @@ export function GuideCompleteScreen({navigation, route}) {
   return (
     <Screen
       surface="scene"
-      stackedFlex={[1.25, 1]}
+
       primary={
         <SceneViewport label="A solved cube">
           <CubeCanvas scene={scene} colorScheme={colorScheme} />
@@ -38,7 +49,7 @@ export function GuideCompleteScreen({navigation, route}) {
       }
       secondary={
         <>
-          <Column flex={1} align="center" justify="center">
+          <Column align="center" style={{marginBottom: contentHeight * MESSAGE_MARGIN_SHARE}}>
             <Illustration name={wasAlreadySolved ? 'popper' : 'trophy'} size={88} />
             <AppText variant="banner" role="heading" isCentered maxFontSizeMultiplier={1}>
               {title}
@@ -47,7 +58,7 @@ export function GuideCompleteScreen({navigation, route}) {
               {message}
             </AppText>
           </Column>
-          <Button title="Home" icon="home" variant="confirm" onPress={navigation.popToTop} />
+          <Button title="Home" icon="house" variant="confirm" onPress={navigation.popToTop} />
         </>
       }>
       <Confetti />

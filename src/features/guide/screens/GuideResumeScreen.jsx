@@ -98,7 +98,7 @@ export function GuideResumeScreen({navigation}) {
           {isChoosing ? (
             <Button
               title="Neither one"
-              icon="build"
+              icon="wrench"
               variant="secondary"
               onPress={guardTap(() => openFix('Editor'))}
             />
@@ -112,7 +112,7 @@ export function GuideResumeScreen({navigation}) {
               />
               <Button
                 title="New cube"
-                icon="add"
+                icon="plus"
                 variant="secondary"
                 onPress={() => navigation.navigate('InputChoice')}
               />

@@ -36,7 +36,7 @@ export function HomeScreen({navigation}) {
           </AppText>
           <TotalStars />
           <IconButton
-            icon="settings"
+            icon="gear"
             label="For grown-ups"
             onPress={() => navigation.navigate('ParentalGate', {targetRoute: 'ParentArea'})}
           />

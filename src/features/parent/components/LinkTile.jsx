@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText, Icon, Illustration, Row, Tile} from '../../../components';
 import {COLORS} from '../../../theme/tokens';
 
-export function LinkTile({illustration, title, detail, icon = 'chevron-forward', ...tileProps}) {
+export function LinkTile({illustration, title, detail, icon = 'chevron-right', ...tileProps}) {
   return (
     <Tile label={title} accessibilityHint={detail} {...tileProps}>
       <Row style={styles.row}>

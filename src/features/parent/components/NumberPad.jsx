@@ -25,7 +25,7 @@ export function NumberPad({canSubmit, onDigit, onDelete, onSubmit}) {
       <Row>
         <Button
           label="Delete"
-          icon="backspace"
+          icon="delete-left"
           variant="secondary"
           style={styles.key}
           onPress={onDelete}
@@ -33,7 +33,7 @@ export function NumberPad({canSubmit, onDigit, onDelete, onSubmit}) {
         {renderDigit('0')}
         <Button
           label="Check answer"
-          icon="checkmark"
+          icon="check"
           isDisabled={!canSubmit}
           style={styles.key}
           onPress={onSubmit}

@@ -38,7 +38,7 @@ export function SettingsPanels() {
       <SectionTitle title="Sound" />
       <Panel>
         <SwitchRow
-          icon="chatbubble-ellipses"
+          icon="comment-dots"
           title="Narration"
           detail="Reads each step aloud"
           value={settings.narration}
@@ -56,7 +56,7 @@ export function SettingsPanels() {
           onSlidingComplete={finishVolumeChange}
         />
         <SwitchRow
-          icon="musical-notes"
+          icon="music"
           title="Sound effects"
           detail="Turns, stars and cheers"
           value={settings.sfx}
@@ -66,7 +66,7 @@ export function SettingsPanels() {
       <SectionTitle title="Motion" />
       <Panel>
         <SliderRow
-          icon="speedometer"
+          icon="gauge-high"
           title="Guide speed"
           detail="How fast the guide turns"
           valueText={`${settings.guideSpeed}x`}
@@ -77,7 +77,7 @@ export function SettingsPanels() {
           onValueChange={guideSpeed => dispatch(updateSettings({guideSpeed}))}
         />
         <ChoiceRow
-          icon="accessibility"
+          icon="universal-access"
           title="Reduce Motion"
           detail="Still pictures instead of animation"
           options={REDUCE_MOTION_OPTIONS}

@@ -32,7 +32,7 @@ function OutboundLink({url, detail, ...tileProps}) {
     <LinkTile
       role="link"
       color="neutral"
-      icon="open-outline"
+      icon="arrow-up-right-from-square"
       detail={hasFailed ? `No browser could open ${url}` : detail}
       onPress={() => links.openURL(url).catch(() => setHasFailed(true))}
       {...tileProps}

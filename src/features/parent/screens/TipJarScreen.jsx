@@ -45,7 +45,7 @@ export function TipJarScreen({navigation}) {
   const waitAction = {title: 'One moment', isBusy: true, onPress: buyTip};
   const closeAction = {
     title: 'Done',
-    icon: 'checkmark',
+    icon: 'check',
     variant: 'confirm',
     onPress: navigation.goBack,
   };
@@ -56,7 +56,7 @@ export function TipJarScreen({navigation}) {
     purchased: closeAction,
     cancelled: buyAction,
     pending: closeAction,
-    failed: {title: 'Try again', icon: 'refresh', onPress: reloadProduct},
+    failed: {title: 'Try again', icon: 'rotate-right', onPress: reloadProduct},
   };
 
   return (

@@ -41,7 +41,7 @@ function ThemeCard({theme, isSelected, onPress}) {
       <Column flex={0.75} align="center">
         <AppText variant="headline">{title}</AppText>
         {isSelected ? (
-          <IconDisc name="checkmark" variant="confirm" size={RADIO_SIZE} />
+          <IconDisc name="check" variant="confirm" size={RADIO_SIZE} />
         ) : (
           <View
             style={[

@@ -1,0 +1,23 @@
+/** What a child does on reading each caption, written out independently of the app's table. */
+export const CAPTION_MOVES = {
+  'Right side up': 'R',
+  'Right side down': "R'",
+  'Left side down': 'L',
+  'Left side up': "L'",
+  'Top to the left': 'U',
+  'Top to the right': "U'",
+  'Bottom to the right': 'D',
+  'Bottom to the left': "D'",
+  'Front rolls right': 'F',
+  'Front rolls left': "F'",
+  'Back rolls left': 'B',
+  'Back rolls right': "B'",
+  'Middle down': 'M',
+  'Middle up': "M'",
+  'Middle to the right': 'E',
+  'Middle to the left': "E'",
+  'Middle rolls right': 'S',
+  'Middle rolls left': "S'",
+  'Spin the cube left': 'y',
+  'Spin the cube right': "y'",
+};
