@@ -1,5 +1,5 @@
 import * as cameraApi from 'expo-camera';
-import {Linking} from 'react-native';
+import {AccessibilityInfo, Linking} from 'react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {createCameraService} from '../../src/services/camera';
 import {createDeviceServices} from '../../src/services/deviceServices';
@@ -12,6 +12,17 @@ const BROWSER_IMAGE_FILES = {readCenterPixels, deleteImage() {}, async deleteAll
 const BROWSER_LINKS = {
   openURL: url => Linking.openURL(url),
   openSettings: async () => window.alert('Allow the camera in the site settings, then reload.'),
+};
+
+// react-native-web always reports a screen reader, which would silence narration.
+const BROWSER_ACCESSIBILITY = {...AccessibilityInfo, isScreenReaderEnabled: async () => false};
+
+const ESCAPE_KEY_BACK_HANDLER = {
+  addEventListener(_, listener) {
+    const handleKey = event => event.key === 'Escape' && listener();
+    window.addEventListener('keydown', handleKey);
+    return {remove: () => window.removeEventListener('keydown', handleKey)};
+  },
 };
 
 /** Parses a parameter such as "47,0,34,0" into an object with the given `keys`. */
@@ -42,6 +53,8 @@ export function createBrowserServices(parameters) {
     ...createDeviceServices(),
     camera: createCameraService({cameraApi, imageFiles: BROWSER_IMAGE_FILES}),
     links: BROWSER_LINKS,
+    accessibility: BROWSER_ACCESSIBILITY,
+    backHandler: ESCAPE_KEY_BACK_HANDLER,
     tipStore: createFakeTipStore(parameters.get('tipStore') ?? undefined),
     hinge: createFixedHinge(parameters.get('hinge')),
     SafeAreaProvider: createFixedSafeAreaProvider(parameters.get('insets')),

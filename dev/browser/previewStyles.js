@@ -1,6 +1,6 @@
-/** Makes text behave as on a phone: not selectable, and enlarged by the system's `fontScale`. */
+/** As on a phone: swipes neither select text nor leave the page, and text follows `fontScale`. */
 export function addPreviewStyles(fontScale) {
   const style = document.createElement('style');
-  style.textContent = `body { user-select: none; } [style*='Fredoka'] { zoom: ${fontScale}; }`;
+  style.textContent = `html, body { user-select: none; overscroll-behavior: none; } [style*='Fredoka'] { zoom: ${fontScale}; }`;
   document.head.append(style);
 }

@@ -1,17 +1,14 @@
 import {solveCube} from '../../src/engine';
 import {createStoredGuide} from '../../test/storedStates';
-import {SCRAMBLED_STICKERS, tapButtons, tapGuardedButton} from '../support/app';
+import {SCRAMBLED_STICKERS} from '../../test/syntheticScan';
+import {tapButtons, tapGuardedButton} from '../support/app';
+import {resumeGuide} from '../support/guide';
 
 const TURN_MS = 1800;
 const {moves} = solveCube(SCRAMBLED_STICKERS);
 
 function createGuideAtMove(isMatch) {
   return createStoredGuide(SCRAMBLED_STICKERS, moves.findIndex(isMatch) + 1);
-}
-
-async function resumeGuide(page) {
-  await tapButtons(page, 'Solve My Cube', 'Continue');
-  await tapGuardedButton(page, 'Before the turn');
 }
 
 export const GUIDE_SCENARIOS = {

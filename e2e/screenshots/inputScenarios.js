@@ -1,7 +1,7 @@
 import {CORNER_SLOTS, replaceSticker, swapStickers} from '../../src/engine';
 import {createStoredGuide} from '../../test/storedStates';
-import {twistPiece} from '../../test/syntheticScan';
-import {SCRAMBLED_STICKERS, answerGate, tapButtons, tapGuardedButton} from '../support/app';
+import {SCRAMBLED_STICKERS, twistPiece} from '../../test/syntheticScan';
+import {answerGate, tapButtons, tapGuardedButton} from '../support/app';
 import {
   captureImage,
   createStepImage,

@@ -1,10 +1,7 @@
 import {test as baseTest, expect} from '@playwright/test';
-import seedrandom from 'seedrandom';
-import {createRandomStickers} from '../../src/engine';
 
 export {expect};
 
-export const SCRAMBLED_STICKERS = createRandomStickers(seedrandom('flows'));
 export const PORTRAIT = {width: 390, height: 844};
 export const LANDSCAPE = {width: 844, height: 390};
 
@@ -17,6 +14,11 @@ export const test = baseTest.extend({
     const errors = [];
     page.on('pageerror', error => errors.push(error.stack || error.message));
     page.on('console', message => message.type() === 'error' && errors.push(message.text()));
+    // Hermes lacks these built-ins, so the flows run without them too.
+    await page.addInitScript(() => {
+      delete window.FinalizationRegistry;
+      delete Array.prototype.toSorted;
+    });
     await runTest(page);
     expect(errors).toEqual([]);
   },

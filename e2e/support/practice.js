@@ -1,32 +1,9 @@
-import sharp from 'sharp';
-import {
-  COLOR_NAMES,
-  DEFAULT_VIEW_ANGLES,
-  MAP_REST_POSITIONS,
-  STANDARD_COLOR_SCHEME,
-  getArrows,
-  getFaceByColor,
-  parseMove,
-  projectPlanePoint,
-} from '../../src/engine';
-import {getViewportPoint} from '../../src/features/academy/circleMap/mapViewport';
+import {DEFAULT_VIEW_ANGLES, getArrows, parseMove, projectPlanePoint} from '../../src/engine';
 import {CAPTION_MOVES} from '../../test/captionMoves';
 import {expect, tapButtons} from './app';
 
 const DRAG_STEP_COUNT = 6;
 const SETTLE_MS = 450;
-
-// Beside the dot that marks a center, in map coordinates.
-const MAP_SAMPLE_OFFSET = 0.06;
-
-const STICKER_RGB = {
-  white: [255, 255, 255],
-  yellow: [255, 231, 74],
-  blue: [47, 107, 238],
-  green: [18, 184, 134],
-  red: [217, 37, 53],
-  orange: [255, 138, 20],
-};
 
 const sessions = new WeakMap();
 
@@ -96,29 +73,4 @@ export async function followHint(page, options) {
   await expect(getCube(page)).toHaveAccessibleName(/Hint:/);
   const [, caption] = (await getCube(page).getAttribute('aria-label')).match(/Hint: ([^,.]+)/);
   await swipeMove(page, CAPTION_MOVES[caption], options);
-}
-
-function findNearestColor(rgb) {
-  const distances = COLOR_NAMES.map(name =>
-    Math.hypot(...STICKER_RGB[name].map((value, channel) => value - rgb[channel])),
-  );
-  return COLOR_NAMES[distances.indexOf(Math.min(...distances))];
-}
-
-/** Returns the face letters of the colors on screen at the viewport points of `locator`. */
-export async function readStickers(locator, viewportPoints) {
-  const points = await getPagePoints(locator, viewportPoints);
-  const screenshot = await locator.page().screenshot({scale: 'css'});
-  const {data, info} = await sharp(screenshot).raw().toBuffer({resolveWithObject: true});
-  return points
-    .map(({x, y}) => data.subarray((Math.floor(y) * info.width + Math.floor(x)) * info.channels))
-    .map(rgb => getFaceByColor(STANDARD_COLOR_SCHEME, findNearestColor(rgb)))
-    .join('');
-}
-
-export function readMapStickers(page) {
-  return readStickers(
-    getMap(page),
-    MAP_REST_POSITIONS.map(({x, y}) => getViewportPoint({x: x + MAP_SAMPLE_OFFSET, y})),
-  );
 }

@@ -1,9 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
-import {useStore} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
 import {useServices} from '../services/ServicesContext';
-import {selectSettings} from '../store/slices/settingsSlice';
+import {selectIsScreenReaderEnabled, selectSettings} from '../store';
 import {isAppActive} from './useIsAppActive';
 
 /** Returns a function that speaks its text, if narration is on. */
@@ -22,11 +21,12 @@ export function useSpeech() {
 }
 
 /**
- * Speaks `text` and announces it to screen readers when the screen gains focus, and whenever `text`
- * or `repeatKey` changes.
+ * Speaks `text` when the screen gains focus, and whenever `text` or `repeatKey` changes. A screen
+ * reader speaks in place of the app's own voice.
  */
 export function useNarration(text, repeatKey) {
-  const {narration} = useServices();
+  const {accessibility, narration} = useServices();
+  const isScreenReaderEnabled = useSelector(selectIsScreenReaderEnabled);
   const speakText = useSpeech();
   const isFocused = useIsFocused();
 
@@ -34,8 +34,11 @@ export function useNarration(text, repeatKey) {
     if (!isFocused || !text) {
       return undefined;
     }
-    speakText(text);
-    AccessibilityInfo.announceForAccessibility(text);
+    if (isScreenReaderEnabled) {
+      accessibility.announceForAccessibility(text);
+    } else {
+      speakText(text);
+    }
     return narration.stopSpeech;
-  }, [isFocused, narration, repeatKey, speakText, text]);
+  }, [accessibility, isFocused, isScreenReaderEnabled, narration, repeatKey, speakText, text]);
 }

@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
 import {useStore} from 'react-redux';
 import {useServices} from '../services/ServicesContext';
-import {selectSettings} from '../store/slices/settingsSlice';
+import {selectSettings} from '../store';
 
 /** Returns a function that plays the named effect, if sound effects are on. */
 export function useSound() {

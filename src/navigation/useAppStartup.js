@@ -3,11 +3,15 @@ import {Fredoka_600SemiBold} from '@expo-google-fonts/fredoka/600SemiBold';
 import FontAwesome6 from '@expo/vector-icons/FontAwesome6';
 import {useFonts} from 'expo-font';
 import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {useIsAppActive} from '../hooks';
 import {useServices} from '../services/ServicesContext';
-import {selectIsStorageLoaded, setCameraPermission, setSystemMotionReduced} from '../store';
+import {
+  selectIsStorageLoaded,
+  setCameraPermission,
+  setScreenReaderEnabled,
+  setSystemMotionReduced,
+} from '../store';
 import {FONTS} from '../theme/tokens';
 
 const FONT_SOURCES = {
@@ -18,7 +22,7 @@ const FONT_SOURCES = {
 
 /** Runs the launch tasks and keeps the device slice current. Returns whether screens can show. */
 export function useAppStartup() {
-  const {camera, narration, sound, tipStore} = useServices();
+  const {accessibility, camera, narration, sound, tipStore} = useServices();
   const dispatch = useDispatch();
   const isActive = useIsAppActive();
   const isStorageLoaded = useSelector(selectIsStorageLoaded);
@@ -35,11 +39,16 @@ export function useAppStartup() {
   }, [camera, narration, sound, tipStore]);
 
   useEffect(() => {
-    const updateSetting = isEnabled => dispatch(setSystemMotionReduced(isEnabled));
-    AccessibilityInfo.isReduceMotionEnabled().then(updateSetting);
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', updateSetting);
-    return () => subscription.remove();
-  }, [dispatch]);
+    const updateReduceMotion = isEnabled => dispatch(setSystemMotionReduced(isEnabled));
+    const updateScreenReader = isEnabled => dispatch(setScreenReaderEnabled(isEnabled));
+    accessibility.isReduceMotionEnabled().then(updateReduceMotion);
+    accessibility.isScreenReaderEnabled().then(updateScreenReader);
+    const subscriptions = [
+      accessibility.addEventListener('reduceMotionChanged', updateReduceMotion),
+      accessibility.addEventListener('screenReaderChanged', updateScreenReader),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, [accessibility, dispatch]);
 
   useEffect(() => {
     if (isActive) {

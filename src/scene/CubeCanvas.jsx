@@ -11,6 +11,7 @@ import {useCanvasSize} from './SceneViewport';
 
 function GlSurface({scene, size, textureFactories}) {
   const [gl, setGl] = useState(null);
+  const [drawError, setDrawError] = useState(null);
   const rendererRef = useRef(null);
   const isActive = useIsAppActive();
 
@@ -23,12 +24,22 @@ function GlSurface({scene, size, textureFactories}) {
       return undefined;
     }
     return scene.subscribe(frame => {
-      if (isAppActive()) {
+      if (!isAppActive()) {
+        return;
+      }
+      try {
         rendererRef.current ??= createCubeRenderer(gl, PixelRatio.getPixelSizeForLayoutSize(size));
         rendererRef.current.drawFrame(frame, textureFactories);
+      } catch (error) {
+        setDrawError(error);
       }
     });
   }, [gl, isActive, scene, size, textureFactories]);
+
+  // An error in an animation frame would close the app; thrown here, it reaches the error boundary.
+  if (drawError) {
+    throw drawError;
+  }
 
   return (
     <GLView

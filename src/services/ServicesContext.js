@@ -1,6 +1,6 @@
 import {createContext, useContext} from 'react';
 
-/** Holds `{storage, camera, narration, sound, tipStore, hinge, links, SafeAreaProvider}`. */
+/** Holds the entry point's services: those of `createDeviceServices`, and `tipStore`. */
 export const ServicesContext = createContext(null);
 
 export function useServices() {

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as audio from 'expo-audio';
 import * as cameraApi from 'expo-camera';
 import * as speech from 'expo-speech';
-import {Linking} from 'react-native';
+import {AccessibilityInfo, BackHandler, Linking} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import hingeModule from '../../modules/fold-hinge';
 import {createCameraService} from './camera';
@@ -20,6 +20,8 @@ export function createDeviceServices() {
     sound: createSoundService(audio),
     hinge: createHingeService(hingeModule),
     links: Linking,
+    accessibility: AccessibilityInfo,
+    backHandler: BackHandler,
     SafeAreaProvider,
   };
 }

@@ -26,7 +26,7 @@ function deferNextCall(mockFunction) {
 }
 
 function flushPromises() {
-  return new Promise(resolve => setTimeout(resolve, 0));
+  return jest.advanceTimersByTimeAsync(0);
 }
 
 describe('getProduct', () => {

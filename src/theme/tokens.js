@@ -15,7 +15,7 @@ export const COLORS = {
   hintTint: '#FFF4DE',
   levelProgress: '#FFB020',
   attention: '#A8431C',
-  sceneSecondaryText: '#CFCBF5',
+  sceneSecondaryText: '#E2DFFB',
   sceneOverlay: 'rgba(255, 255, 255, 0.11)',
   backdrop: 'rgba(14, 13, 28, 0.62)',
   cubeBody: '#0E0D1C',

@@ -5,7 +5,7 @@ import Animated, {
   useSharedValue,
   withSpring,
 } from 'react-native-reanimated';
-import {useReduceMotionMode} from '../../hooks/useReduceMotionMode';
+import {useReduceMotionMode} from '../../hooks';
 import {MOTION} from '../../theme/tokens';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -40,6 +40,7 @@ export function SpringPressable({
       role={role}
       aria-label={label}
       disabled={isDisabled}
+      needsOffscreenAlphaCompositing
       onPress={() => onPress()}
       onPressIn={() => animateScale(MOTION.pressScale)}
       onPressOut={() => animateScale(1)}

@@ -1,4 +1,4 @@
-import {useNarration} from '../../hooks/useNarration';
+import {useNarration} from '../../hooks';
 import {AppText} from '../controls/AppText';
 import {Button} from '../controls/Button';
 import {Illustration} from '../controls/Illustration';

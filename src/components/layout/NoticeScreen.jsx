@@ -14,7 +14,6 @@ export function NoticeScreen({
   title,
   message,
   actions,
-  children,
 }) {
   return (
     <Screen
@@ -36,9 +35,8 @@ export function NoticeScreen({
           </AppText>
           {actions}
         </ScrollColumn>
-      }>
-      {children}
-    </Screen>
+      }
+    />
   );
 }
 

@@ -11,8 +11,9 @@ const SIZE_CLASSES = {
   large: {scale: 1.35, gap: SPACING.lg, margin: SPACING.xxl},
 };
 
-function getSizeClass({width, height, hinge}) {
-  if (width < MIN_REGULAR_WIDTH || height < MIN_REGULAR_HEIGHT) {
+function getSizeClass({width, height, hinge, isSideBySide}) {
+  const paneWidth = hinge && isSideBySide ? hinge.x : width;
+  if (paneWidth < MIN_REGULAR_WIDTH || height < MIN_REGULAR_HEIGHT) {
     return 'compact';
   }
   return !hinge && Math.min(width, height) >= MIN_LARGE_SIDE ? 'large' : 'regular';
@@ -28,11 +29,12 @@ function getHingeSplit({hinge, isSideBySide, padding, margin}) {
 /**
  * Returns what every screen needs to compose itself. `scale` multiplies the sizes of text and
  * controls; `padding` keeps content clear of `insets`; `hingeSplit` is null without a hinge.
+ * With `isSplit` the second pane has half the window, so it can take content off the first.
  */
 export function getWindowLayout({width, height, insets, hinge}) {
-  const sizeClass = getSizeClass({width, height, hinge});
-  const {scale, gap, margin} = SIZE_CLASSES[sizeClass];
   const isSideBySide = hinge ? hinge.height > hinge.width : width > height;
+  const sizeClass = getSizeClass({width, height, hinge, isSideBySide});
+  const {scale, gap, margin} = SIZE_CLASSES[sizeClass];
   const padding = {
     paddingTop: insets.top + gap,
     paddingBottom: Math.max(insets.bottom + SPACING.xs, margin),
@@ -45,6 +47,7 @@ export function getWindowLayout({width, height, insets, hinge}) {
     margin,
     padding,
     isSideBySide,
+    isSplit: isSideBySide || hinge !== null,
     isCompact: sizeClass === 'compact',
     isShort: isSideBySide && height <= MAX_SHORT_HEIGHT,
     contentWidth: width - padding.paddingLeft - padding.paddingRight,

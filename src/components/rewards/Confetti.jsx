@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {useSelector} from 'react-redux';
 import {COLOR_NAMES} from '../../engine';
-import {selectIsMotionReduced} from '../../store/slices/settingsSlice';
+import {selectIsMotionReduced} from '../../store';
 import {STICKER_COLORS} from '../../theme/stickerThemes';
 
 const PARTICLE_COUNT = 36;

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {POINTS_PER_LEVEL} from '../../engine';
-import {selectProgress} from '../../store/slices/progressSlice';
+import {selectProgress} from '../../store';
 import {COLORS, SPACING} from '../../theme/tokens';
 import {AppText} from '../controls/AppText';
 import {Illustration} from '../controls/Illustration';

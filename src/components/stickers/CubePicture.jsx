@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Defs, G, LinearGradient, Path, Stop, Svg} from 'react-native-svg';
 import {useSelector} from 'react-redux';
 import {DEFAULT_VIEW_ANGLES, STANDARD_COLOR_SCHEME, getColorNames} from '../../engine';
-import {selectThemeArt} from '../../store/slices/settingsSlice';
+import {selectThemeArt} from '../../store';
 import {STICKER_COLORS, STICKER_THEMES} from '../../theme/stickerThemes';
 import {ARROW_COLORS, COLORS} from '../../theme/tokens';
 import {useWindowLayout} from '../layout/WindowLayoutProvider';

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {Circle, G, Rect, Svg} from 'react-native-svg';
 import {useSelector} from 'react-redux';
-import {selectThemeArt} from '../../store/slices/settingsSlice';
+import {selectThemeArt} from '../../store';
 import {STICKER_COLORS} from '../../theme/stickerThemes';
 import {FaceGrid} from './FaceGrid';
 import {StickerArtShape} from './StickerShape';

@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {Circle, G, Image, Path, Rect} from 'react-native-svg';
 import {useSelector} from 'react-redux';
-import {selectThemeArt} from '../../store/slices/settingsSlice';
+import {selectThemeArt} from '../../store';
 import {ART_DISC_COLOR, STICKER_COLORS, STICKER_SHAPE} from '../../theme/stickerThemes';
 import {COLORS} from '../../theme/tokens';
 

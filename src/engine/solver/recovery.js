@@ -1,4 +1,4 @@
-import {isStageComplete} from '../cube';
+import {STAGES, isStageComplete} from '../cube';
 import {FRONT_FACES} from './frontFaces';
 import {findShortestRoute, getRouteMoves} from './shortSearch';
 import {assignStages, createSolution, listSolutionStates} from './solution';
@@ -60,6 +60,20 @@ function annotateRoute(route, solution, stickers) {
 }
 
 /**
+ * An algorithm breaks the earlier stages for a few moves. When a new solution starts inside one,
+ * the moves that restore them count toward `firstStage`, as the algorithm's own would have.
+ */
+function startAtStage({sourceState, moves}, firstStage) {
+  const earlierStages = STAGES.slice(0, STAGES.indexOf(firstStage));
+  return {
+    sourceState,
+    moves: moves.map(move =>
+      earlierStages.includes(move.stage) ? {...move, stage: firstStage} : move,
+    ),
+  };
+}
+
+/**
  * Returns a solution from `stickers`: the shorter of rejoining `solution` and solving again, and
  * rejoining on a tie. With `solution.currentIndex`, the number of moves applied, it starts from
  * the `frontFace` held at that step where it can. Throws on an invalid cube.
@@ -68,8 +82,11 @@ export function recoverSolution(solution, stickers) {
   const heldFrontFaces = listHeldFrontFaces(solution);
   const newSolution = solveHeldCube(stickers, heldFrontFaces);
   const route = findRejoinRoute(solution, stickers);
-  if (!route || getRouteMoves(route).length > newSolution.moves.length) {
+  if (!route) {
     return newSolution;
   }
-  return createSolution(stickers, annotateRoute(route, solution, stickers), heldFrontFaces);
+  const rejoinMoves = annotateRoute(route, solution, stickers);
+  return rejoinMoves.length > newSolution.moves.length
+    ? startAtStage(newSolution, rejoinMoves[0].stage)
+    : createSolution(stickers, rejoinMoves, heldFrontFaces);
 }

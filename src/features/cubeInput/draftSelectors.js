@@ -2,7 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {validateCube} from '../../engine';
 import {selectDraftCube} from '../../store';
 
-export const selectDraftValidation = createSelector([selectDraftCube], ({stickers}) =>
+const selectDraftValidation = createSelector([selectDraftCube], ({stickers}) =>
   validateCube(stickers),
 );
 

@@ -1,7 +1,20 @@
 import {formatCount} from '../../components';
-import {FACES, STICKERS_PER_FACE, UNSET_STICKER, countStickers} from '../../engine';
+import {
+  FACES,
+  STICKERS_PER_FACE,
+  UNSET_STICKER,
+  countStickers,
+  getCubeErrorCode,
+} from '../../engine';
 
 const CHECK_MARKED_DETAIL = 'Check the marked squares on your cube.';
+
+const THINKING_MESSAGE = {
+  color: 'purple',
+  illustration: 'thinking',
+  title: 'Let me think…',
+  detail: 'Finding the way for your cube.',
+};
 
 const ERROR_MESSAGES = {
   invalidCenter: {title: 'Two middles look mixed up', detail: CHECK_MARKED_DETAIL},
@@ -36,12 +49,30 @@ export function getCountMessage({stickers, colorScheme}) {
     : null;
 }
 
-/** Returns the `{title, detail, parentNote}` for an `errorCode` of `validateCube`. */
-export function getErrorMessage(errorCode, cube) {
-  return ERROR_MESSAGES[errorCode] ?? getCountMessage(cube);
+/** Returns the `MessageCard` props for a review `status`, with a `parentNote` where one helps. */
+export function getReviewMessage({status, cube, solution}) {
+  switch (status) {
+    case 'invalid':
+      return ERROR_MESSAGES[getCubeErrorCode(cube.stickers)] ?? getCountMessage(cube);
+    case 'ambiguous': {
+      const colorNames = cube.scan.ambiguousFaces.map(face => cube.colorScheme[face]).join(', ');
+      return {
+        illustration: 'camera',
+        title: 'Is this your cube?',
+        detail: `If it looks different, retake these sides: ${colorNames}.`,
+      };
+    }
+    case 'unconfirmed':
+      return {
+        title: 'Almost there!',
+        detail: `Help me check ${formatCount(cube.scan.unconfirmedIndexes.length, 'square')}.`,
+      };
+    default:
+      return solution ? getReadyMessage(solution, cube) : THINKING_MESSAGE;
+  }
 }
 
-export function getReadyMessage(solution, {scan, colorScheme}) {
+function getReadyMessage(solution, {scan, colorScheme}) {
   const stepCount = solution.moves.length;
   const steps =
     stepCount === 0
@@ -51,6 +82,8 @@ export function getReadyMessage(solution, {scan, colorScheme}) {
   const rotatedSides =
     rotatedFaces.length === 1 ? `The ${colorScheme[rotatedFaces[0]]} side was` : 'Some sides were';
   return {
+    color: 'green',
+    illustration: 'popper',
     title: 'Your cube looks great!',
     detail: rotatedFaces.length === 0 ? steps : `${steps} ${rotatedSides} turned to fit.`,
   };

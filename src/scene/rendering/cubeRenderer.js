@@ -1,5 +1,6 @@
 import {LinearSRGBColorSpace, WebGLRenderer} from 'three';
 import {createCubeObjects} from './cubeObjects';
+import './hermesPolyfills';
 
 // three reads these members of its canvas; a phone has no DOM canvas.
 function createCanvasAdapter(pixelCount) {

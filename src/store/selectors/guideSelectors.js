@@ -48,7 +48,8 @@ export function getGuideProgress({solution: {moves, currentIndex}, priorMoveStag
     if (stageIndex !== currentStageIndex) {
       return stageIndex < currentStageIndex ? 1 : 0;
     }
-    const startIndex = moveStages.indexOf(stage);
+    // A recovery can return to an earlier stage, so only its latest run of moves counts.
+    const startIndex = moveStages.slice(0, stepNumber).findLastIndex(other => other !== stage) + 1;
     return (stepNumber - startIndex) / (moveStages.lastIndexOf(stage) + 1 - startIndex);
   });
   return {stepNumber, stepCount: moveStages.length, currentStageIndex, stageFractions};

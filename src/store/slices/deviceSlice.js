@@ -5,6 +5,7 @@ export const deviceSlice = createSlice({
   initialState: {
     isStorageLoaded: false,
     isSystemMotionReduced: false,
+    isScreenReaderEnabled: false,
     cameraPermission: {status: 'undetermined', canAskAgain: true},
     isCameraMissing: false,
   },
@@ -14,6 +15,9 @@ export const deviceSlice = createSlice({
     },
     setSystemMotionReduced(device, {payload}) {
       device.isSystemMotionReduced = payload;
+    },
+    setScreenReaderEnabled(device, {payload}) {
+      device.isScreenReaderEnabled = payload;
     },
     // Another app may have held the camera, so each permission check allows a new attempt.
     setCameraPermission(device, {payload: {status, canAskAgain}}) {
@@ -26,10 +30,16 @@ export const deviceSlice = createSlice({
   },
 });
 
-export const {finishStorageLoad, setSystemMotionReduced, setCameraPermission, reportMissingCamera} =
-  deviceSlice.actions;
+export const {
+  finishStorageLoad,
+  setSystemMotionReduced,
+  setScreenReaderEnabled,
+  setCameraPermission,
+  reportMissingCamera,
+} = deviceSlice.actions;
 
 export const selectIsStorageLoaded = state => state.device.isStorageLoaded;
+export const selectIsScreenReaderEnabled = state => state.device.isScreenReaderEnabled;
 
 /** Returns 'undetermined', 'granted', 'denied' or 'missing'. */
 export const selectCameraAccess = ({device}) =>

@@ -6,7 +6,6 @@
 //   finalCheck   say whether the cube is solved
 // `frontFace` is the face that the child holds in front; it changes once a rotation is confirmed.
 import {createSlice} from '@reduxjs/toolkit';
-import {STAGES} from '../../engine';
 import {updateSettings} from './settingsSlice';
 
 export const GUIDE_PHASES = ['orientation', 'rotation', 'move', 'stageEnd', 'finalCheck'];
@@ -57,13 +56,9 @@ function isLastMoveOfStage({solution: {moves, currentIndex}, phase, isReversed})
   );
 }
 
-/** Returns the stages of the moves made so far, without those that `newSolution` has to redo. */
-function listPriorMoveStages({solution, priorMoveStages}, newSolution) {
+function listMadeMoveStages({solution, priorMoveStages}) {
   const madeMoves = solution.moves.slice(0, solution.currentIndex);
-  const stages = [...priorMoveStages, ...madeMoves.map(({stage}) => stage)];
-  const resumeIndex = STAGES.indexOf(newSolution.moves[0].stage);
-  const isSetBack = STAGES.indexOf(stages.at(-1)) > resumeIndex;
-  return isSetBack ? stages.filter(stage => STAGES.indexOf(stage) < resumeIndex) : stages;
+  return [...priorMoveStages, ...madeMoves.map(({stage}) => stage)];
 }
 
 export const guideSlice = createSlice({
@@ -110,7 +105,7 @@ export const guideSlice = createSlice({
       }
       return {
         ...createGuide({solution, colorScheme, playbackSpeed: guide.playbackSpeed}),
-        priorMoveStages: listPriorMoveStages(guide, solution),
+        priorMoveStages: listMadeMoveStages(guide),
       };
     },
 

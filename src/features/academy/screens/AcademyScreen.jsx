@@ -26,13 +26,15 @@ export function AcademyScreen({navigation}) {
           <ModeTiles onChooseScramble={() => setIsChoosingScramble(true)} onOpenRound={openRound} />
         </>
       }
-      secondary={<LessonList onOpenLesson={lessonId => openRound({mode: 'lesson', lessonId})} />}>
-      {isChoosingScramble && (
-        <ScrambleSheet
-          onChoose={scrambleLevel => openRound({mode: 'scramble', scrambleLevel})}
-          onClose={() => setIsChoosingScramble(false)}
-        />
-      )}
-    </Screen>
+      secondary={<LessonList onOpenLesson={lessonId => openRound({mode: 'lesson', lessonId})} />}
+      sheet={
+        isChoosingScramble && (
+          <ScrambleSheet
+            onChoose={scrambleLevel => openRound({mode: 'scramble', scrambleLevel})}
+            onClose={() => setIsChoosingScramble(false)}
+          />
+        )
+      }
+    />
   );
 }

@@ -22,12 +22,12 @@ export function PracticeScreen() {
   const {controller, isPresenting} = usePracticeController(round);
   const hint = useHint(round, controller);
   const lifecycle = useRoundLifecycle(round, controller);
-  // null, 'lessonIntro' or 'scramble'.
-  const [openSheet, setOpenSheet] = useState(round.lessonId ? 'lessonIntro' : null);
-  const showsCue = !openSheet && !isPresenting && !hint.sentence && !round.result;
+
+  const [sheetName, setSheetName] = useState(round.lessonId ? 'lessonIntro' : null);
+  const showsCue = !sheetName && !isPresenting && !hint.sentence && !round.result;
 
   function closeSheetAndRun(runAction) {
-    setOpenSheet(null);
+    setSheetName(null);
     runAction();
   }
 
@@ -47,8 +47,28 @@ export function PracticeScreen() {
     lesson: [{label: 'Show me', icon: 'eye', onPress: controller.demonstrateLesson}],
     free: [
       {label: 'Reset', icon: 'cube', onPress: () => restartFreePlay('none')},
-      {label: 'Scramble', icon: 'dice', onPress: () => setOpenSheet('scramble')},
+      {label: 'Scramble', icon: 'dice', onPress: () => setSheetName('scramble')},
     ],
+  };
+
+  const sheets = {
+    lessonIntro: (
+      <LessonIntroSheet
+        lesson={getLesson(round.lessonId)}
+        onDemonstrate={() => closeSheetAndRun(controller.demonstrateLesson)}
+        onClose={() => closeSheetAndRun(controller.showGoal)}
+      />
+    ),
+    scramble: <ScrambleSheet onChoose={restartFreePlay} onClose={() => setSheetName(null)} />,
+    confirmExit: (
+      <ConfirmSheet
+        illustration="star"
+        title="Leave this round?"
+        message="Finish it to get your stars."
+        confirm={{title: 'Leave', icon: 'door-open', onPress: lifecycle.confirmExit}}
+        cancel={{title: 'Stay', icon: 'play', onPress: lifecycle.cancelExit}}
+      />
+    ),
   };
 
   return (
@@ -65,7 +85,7 @@ export function PracticeScreen() {
             goalCard={
               <GoalCard
                 round={round}
-                onPress={round.lessonId ? () => setOpenSheet('lessonIntro') : null}
+                onPress={round.lessonId ? () => setSheetName('lessonIntro') : null}
               />
             }
             mapCard={
@@ -88,32 +108,14 @@ export function PracticeScreen() {
             // The only useful step on a solved cube is to scramble it.
             onHint={
               round.stickers === SOLVED_STICKERS && !round.result
-                ? () => setOpenSheet('scramble')
+                ? () => setSheetName('scramble')
                 : hint.showHint
             }
           />
         </Column>
-      }>
-      {openSheet === 'lessonIntro' && (
-        <LessonIntroSheet
-          lesson={getLesson(round.lessonId)}
-          onDemonstrate={() => closeSheetAndRun(controller.demonstrateLesson)}
-          onClose={() => closeSheetAndRun(controller.showGoal)}
-        />
-      )}
-      {openSheet === 'scramble' && (
-        <ScrambleSheet onChoose={restartFreePlay} onClose={() => setOpenSheet(null)} />
-      )}
-      {lifecycle.isConfirmingExit && (
-        <ConfirmSheet
-          illustration="star"
-          title="Leave this round?"
-          message="Finish it to get your stars."
-          confirm={{title: 'Leave', icon: 'door-open', onPress: lifecycle.confirmExit}}
-          cancel={{title: 'Stay', icon: 'play', onPress: lifecycle.cancelExit}}
-        />
-      )}
-    </Screen>
+      }
+      sheet={sheets[lifecycle.isConfirmingExit ? 'confirmExit' : sheetName]}
+    />
   );
 }
 

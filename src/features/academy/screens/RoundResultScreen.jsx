@@ -40,7 +40,7 @@ export function RoundResultScreen({navigation, route}) {
   const {mode, lessonId, stars, points, isLevelUp, isNewBestTime} = result;
   const dispatch = useDispatch();
   const playSound = useSound();
-  const {isSideBySide} = useWindowLayout();
+  const {isSplit} = useWindowLayout();
   const followingLesson = lessonId && getFollowingLesson(lessonId);
 
   useNarration(
@@ -71,7 +71,7 @@ export function RoundResultScreen({navigation, route}) {
       }
       primary={
         <>
-          {!isSideBySide && summary}
+          {!isSplit && summary}
           <View style={styles.picture}>
             <GoalPicture goal={goal} />
           </View>
@@ -79,7 +79,7 @@ export function RoundResultScreen({navigation, route}) {
       }
       secondary={
         <>
-          {isSideBySide && summary}
+          {isSplit && summary}
           <LevelCard isLevelUp={isLevelUp} />
           <Row>
             <Button
@@ -102,9 +102,9 @@ export function RoundResultScreen({navigation, route}) {
             />
           </Row>
         </>
-      }>
-      <Confetti />
-    </Screen>
+      }
+      backgroundEffect={<Confetti />}
+    />
   );
 }
 

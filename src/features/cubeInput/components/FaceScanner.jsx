@@ -33,7 +33,7 @@ export function FaceScanner({faceCapture, isTorchOn, onToggleTorch}) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const guardTap = useDoubleTapGuard();
-  const {isSideBySide, scale} = useWindowLayout();
+  const {isSplit, scale} = useWindowLayout();
   const isFocused = useIsFocused();
   const isActive = useIsAppActive();
   const {captures, stepIndex, pendingCapture} = useSelector(selectScan);
@@ -82,7 +82,7 @@ export function FaceScanner({faceCapture, isTorchOn, onToggleTorch}) {
       }
       primary={
         <>
-          {!isSideBySide && strip}
+          {!isSplit && strip}
           <FitBox>
             <View style={styles.preview}>
               {isFocused && isActive && (
@@ -107,7 +107,7 @@ export function FaceScanner({faceCapture, isTorchOn, onToggleTorch}) {
       }
       secondary={
         <>
-          {isSideBySide && strip}
+          {isSplit && strip}
           <Column justify="space-between" style={{minHeight: CONTROLS_HEIGHT * scale}}>
             {pendingCapture ? (
               <FaceReviewControls

@@ -152,9 +152,9 @@ export function StickerEditor({face, isBusy, onSelectFace, onBack, onDone}) {
           />
           {!isSideBySide && actions}
         </>
-      }>
-      {areToolsOpen && <EditorToolsSheet onClose={() => setAreToolsOpen(false)} />}
-    </Screen>
+      }
+      sheet={areToolsOpen && <EditorToolsSheet onClose={() => setAreToolsOpen(false)} />}
+    />
   );
 }
 

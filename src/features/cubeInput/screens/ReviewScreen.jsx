@@ -1,13 +1,24 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {CubeNet, ScenePanel, Screen, ScreenHeader} from '../../../components';
+import {ConfirmSheet, CubeNet, Screen, ScreenHeader} from '../../../components';
 import {STICKER_GEOMETRY, getCenterIndex} from '../../../engine';
-import {CubeCanvas, SceneViewport, createOrbitTracker, useSceneController} from '../../../scene';
-import {reopenCapture, selectDraftCube, selectIsScanComplete} from '../../../store';
-import {REVIEW_OUTCOMES} from '../components/ReviewOutcomes';
+import {
+  confirmFaceRotations,
+  reopenCapture,
+  selectDraftCube,
+  selectGuide,
+  selectIsFixDraft,
+  selectIsScanComplete,
+} from '../../../store';
+import {ReviewCube} from '../components/ReviewCube';
+import {ReviewOutcome} from '../components/ReviewOutcome';
+import {StickerConfirmationSheet} from '../components/StickerConfirmationSheet';
 import {selectFlaggedIndexes, selectReviewStatus} from '../draftSelectors';
 import {FIRST_EDITOR_FACE} from '../editorFaces';
+import {useDraftSolution} from '../hooks/useDraftSolution';
+import {useGuideLauncher} from '../hooks/useGuideLauncher';
+import {getReviewMessage} from '../reviewMessages';
 
 export function ReviewScreen({navigation}) {
   const dispatch = useDispatch();
@@ -15,14 +26,13 @@ export function ReviewScreen({navigation}) {
   const status = useSelector(selectReviewStatus);
   const flaggedIndexes = useSelector(selectFlaggedIndexes);
   const isScanComplete = useSelector(selectIsScanComplete);
-  const scene = useSceneController();
-  const [touchTracker] = useState(() => createOrbitTracker(scene));
-  const ReviewOutcome = REVIEW_OUTCOMES[status];
-
-  useEffect(
-    () => scene.updateFrame({viewStickers: cube.stickers, markedIndexes: flaggedIndexes}),
-    [cube.stickers, flaggedIndexes, scene],
+  const hasOtherGuide = useSelector(
+    state => selectGuide(state) !== null && !selectIsFixDraft(state),
   );
+  const solution = useDraftSolution();
+  const {launchGuide} = useGuideLauncher();
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = () => setSheetName(null);
 
   function openFace(face) {
     if (cube.scan && isScanComplete) {
@@ -39,17 +49,71 @@ export function ReviewScreen({navigation}) {
     });
   }
 
+  function requestGuide() {
+    if (hasOtherGuide && solution.moves.length > 0) {
+      setSheetName('replaceGuide');
+    } else {
+      launchGuide(solution);
+    }
+  }
+
+  const editAction = {label: 'Change colors', icon: 'palette', onPress: openEditor};
+  const statusActions = {
+    invalid: {action: {title: 'Check colors', icon: 'palette', onPress: openEditor}},
+    ambiguous: {
+      action: {
+        title: 'Retake',
+        icon: 'camera',
+        onPress: () => openFace(cube.scan.ambiguousFaces[0]),
+      },
+      secondaryAction: {
+        title: 'It matches',
+        icon: 'check',
+        onPress: () => dispatch(confirmFaceRotations()),
+      },
+    },
+    unconfirmed: {
+      action: {
+        title: 'Check squares',
+        icon: 'magnifying-glass',
+        onPress: () => setSheetName('confirmSticker'),
+      },
+      secondaryAction: editAction,
+    },
+    valid: {
+      action: {
+        title: 'Start Guide',
+        icon: 'play',
+        variant: 'confirm',
+        isBusy: solution === null,
+        onPress: requestGuide,
+      },
+      secondaryAction: cube.scan && editAction,
+    },
+  };
+  const sheets = {
+    confirmSticker: status === 'unconfirmed' && (
+      <StickerConfirmationSheet
+        stickerIndex={cube.scan.unconfirmedIndexes[0]}
+        onClose={closeSheet}
+      />
+    ),
+    replaceGuide: (
+      <ConfirmSheet
+        illustration="bookmark"
+        title="Start with this cube?"
+        message="Your other cube is not finished yet. We will forget where it was."
+        confirm={{title: 'Start', icon: 'play', onPress: () => launchGuide(solution)}}
+        cancel={{title: 'Keep it', icon: 'bookmark', onPress: closeSheet}}
+      />
+    ),
+  };
+
   return (
     <Screen
       stackedFlex={[1, status === 'invalid' ? 1.7 : 1.15]}
       header={<ScreenHeader title="Your cube" />}
-      primary={
-        <ScenePanel>
-          <SceneViewport label="Your cube. Drag to look around." touchTracker={touchTracker}>
-            <CubeCanvas scene={scene} colorScheme={cube.colorScheme} />
-          </SceneViewport>
-        </ScenePanel>
-      }
+      primary={<ReviewCube cube={cube} flaggedIndexes={flaggedIndexes} />}
       secondary={
         <>
           <View style={styles.net}>
@@ -60,9 +124,13 @@ export function ReviewScreen({navigation}) {
               onPressSticker={index => openFace(STICKER_GEOMETRY[index].face)}
             />
           </View>
-          <ReviewOutcome cube={cube} onEdit={openEditor} onOpenFace={openFace} />
+          <ReviewOutcome
+            message={getReviewMessage({status, cube, solution})}
+            {...statusActions[status]}
+          />
         </>
       }
+      sheet={sheets[sheetName]}
     />
   );
 }

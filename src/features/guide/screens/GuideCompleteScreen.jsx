@@ -60,8 +60,8 @@ export function GuideCompleteScreen({navigation, route}) {
           </Column>
           <Button title="Home" icon="house" variant="confirm" onPress={navigation.popToTop} />
         </>
-      }>
-      <Confetti />
-    </Screen>
+      }
+      backgroundEffect={<Confetti />}
+    />
   );
 }

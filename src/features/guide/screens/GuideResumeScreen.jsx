@@ -31,7 +31,7 @@ export function GuideResumeScreen({navigation}) {
   const dispatch = useDispatch();
   const guardTap = useDoubleTapGuard();
   const openFix = useGuideFix();
-  const {isSideBySide} = useWindowLayout();
+  const {isSplit} = useWindowLayout();
   const guide = useSelector(selectGuide);
   const [isChoosing, setIsChoosing] = useState(false);
   const {solution, colorScheme} = guide;
@@ -74,7 +74,7 @@ export function GuideResumeScreen({navigation}) {
       header={<ScreenHeader title="Welcome back!" />}
       primary={
         <>
-          {!isSideBySide && instruction}
+          {!isSplit && instruction}
           {isChoosing ? (
             <CubeChoiceGrid
               choices={[
@@ -93,7 +93,7 @@ export function GuideResumeScreen({navigation}) {
       }
       secondary={
         <ScrollColumn justify="center">
-          {isSideBySide && instruction}
+          {isSplit && instruction}
           <OrientationChips frontColor={frontColor} topColor={colorScheme.U} />
           {isChoosing ? (
             <Button

@@ -35,7 +35,7 @@ function GuidePlayer({guide, onFinish}) {
   const dispatch = useDispatch();
   const guardTap = useDoubleTapGuard();
   const openFix = useGuideFix();
-  const {isSideBySide} = useWindowLayout();
+  const {isSplit} = useWindowLayout();
   const step = useSelector(selectGuideStep);
   const isMotionReduced = useSelector(selectIsMotionReduced);
   const playback = useGuidePlayback({step, colorScheme, playbackSpeed});
@@ -67,7 +67,7 @@ function GuidePlayer({guide, onFinish}) {
       header={<ScreenHeader title={`Step ${progress.stepNumber} of ${progress.stepCount}`} />}
       primary={
         <>
-          {!isSideBySide && instruction}
+          {!isSplit && instruction}
           {isMotionReduced && playback.viewMove ? (
             <BeforeAfterPair
               segments={playback.segments}
@@ -83,7 +83,7 @@ function GuidePlayer({guide, onFinish}) {
       }
       secondary={
         <ScrollColumn justify="space-evenly">
-          {isSideBySide && instruction}
+          {isSplit && instruction}
           <OrientationChips
             frontColor={colorScheme[step.orientation.frontFace]}
             topColor={phase === 'orientation' ? colorScheme.U : null}
@@ -105,14 +105,16 @@ function GuidePlayer({guide, onFinish}) {
             onConfirm={guardTap(isFinalCheck ? onFinish : () => dispatch(confirmPhase()))}
           />
         </ScrollColumn>
-      }>
-      {isChoosingCorrection && (
-        <CorrectionSheet
-          onChoose={chooseCorrection}
-          onClose={() => setIsChoosingCorrection(false)}
-        />
-      )}
-    </Screen>
+      }
+      sheet={
+        isChoosingCorrection && (
+          <CorrectionSheet
+            onChoose={chooseCorrection}
+            onClose={() => setIsChoosingCorrection(false)}
+          />
+        )
+      }
+    />
   );
 }
 

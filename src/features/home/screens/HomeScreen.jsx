@@ -16,7 +16,7 @@ import {COLORS} from '../../../theme/tokens';
 import {HeroCard} from '../components/HeroCard';
 
 export function HomeScreen({navigation}) {
-  const {isSideBySide} = useWindowLayout();
+  const {isSplit} = useWindowLayout();
   const hasUnfinishedGuide = useSelector(state => selectGuide(state) !== null);
 
   return (
@@ -44,7 +44,7 @@ export function HomeScreen({navigation}) {
       }
       primary={
         <>
-          {!isSideBySide && <LevelCard />}
+          {!isSplit && <LevelCard />}
           <HeroCard
             subtitle={hasUnfinishedGuide ? 'Your cube is waiting' : 'One turn at a time'}
             onPress={() => navigation.navigate(hasUnfinishedGuide ? 'GuideResume' : 'InputChoice')}
@@ -53,7 +53,7 @@ export function HomeScreen({navigation}) {
       }
       secondary={
         <>
-          {isSideBySide && <LevelCard />}
+          {isSplit && <LevelCard />}
           <TileGroup>
             <PictureTile
               color="green"

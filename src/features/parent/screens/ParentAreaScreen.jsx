@@ -55,16 +55,18 @@ export function ParentAreaScreen({navigation}) {
             onPress={() => setIsConfirmingReset(true)}
           />
         </>
-      }>
-      {isConfirmingReset && (
-        <ConfirmSheet
-          illustration="broom"
-          title="Reset progress?"
-          message={`${progressSummary}, all points, lesson results and the best time will be lost for good. Settings stay as they are.`}
-          confirm={{title: 'Reset', icon: 'trash', variant: 'destructive', onPress: confirmReset}}
-          cancel={{title: 'Keep', icon: 'star', onPress: () => setIsConfirmingReset(false)}}
-        />
-      )}
-    </Screen>
+      }
+      sheet={
+        isConfirmingReset && (
+          <ConfirmSheet
+            illustration="broom"
+            title="Reset progress?"
+            message={`${progressSummary}, all points, lesson results and the best time will be lost for good. Settings stay as they are.`}
+            confirm={{title: 'Reset', icon: 'trash', variant: 'destructive', onPress: confirmReset}}
+            cancel={{title: 'Keep', icon: 'star', onPress: () => setIsConfirmingReset(false)}}
+          />
+        )
+      }
+    />
   );
 }

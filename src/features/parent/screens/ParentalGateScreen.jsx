@@ -9,15 +9,18 @@ import {
   ScreenHeader,
   useWindowLayout,
 } from '../../../components';
+import {useServices} from '../../../services/ServicesContext';
 import {COLORS, RADIUS, SPACING, TILE_COLORS} from '../../../theme/tokens';
 import {NumberPad} from '../components/NumberPad';
 import {createGateProblem} from '../gateProblem';
 
+const RETRY_MESSAGE = 'Not quite. Here is a new one.';
 const MAX_DIGIT_COUNT = 3;
 const ANSWER_BOX = {width: 112, height: 72};
 
 /** Replaces itself with `route.params.targetRoute`, so Back from the target skips the gate. */
 export function ParentalGateScreen({navigation, route}) {
+  const {accessibility} = useServices();
   const {scale} = useWindowLayout();
   const [problem, setProblem] = useState(() => createGateProblem(null));
   const [answer, setAnswer] = useState('');
@@ -31,6 +34,7 @@ export function ParentalGateScreen({navigation, route}) {
     setProblem(createGateProblem(problem));
     setAnswer('');
     setIsRetry(true);
+    accessibility.announceForAccessibility(RETRY_MESSAGE);
   }
 
   return (
@@ -39,8 +43,8 @@ export function ParentalGateScreen({navigation, route}) {
       primary={
         <Column flex={1} align="center" justify="center">
           <Illustration name="lock" size={92} />
-          <AppText isSecondary isCentered aria-live="polite">
-            {isRetry ? 'Not quite. Here is a new one.' : 'Ask a grown-up to answer this'}
+          <AppText isSecondary isCentered>
+            {isRetry ? RETRY_MESSAGE : 'Ask a grown-up to answer this'}
           </AppText>
           <Row>
             <AppText variant="banner">{`${problem.a} × ${problem.b} =`}</AppText>

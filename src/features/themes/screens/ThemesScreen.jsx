@@ -70,7 +70,7 @@ function SwatchRow() {
 export function ThemesScreen() {
   const dispatch = useDispatch();
   const speakText = useSpeech();
-  const {isSideBySide, hingeSplit} = useWindowLayout();
+  const {isSplit} = useWindowLayout();
   const selectedTheme = useSelector(selectSettings).theme;
 
   function selectTheme(theme) {
@@ -84,7 +84,7 @@ export function ThemesScreen() {
       header={<ScreenHeader title="Themes" />}
       primary={
         <>
-          {(isSideBySide || hingeSplit) && (
+          {isSplit && (
             <ScenePanel>
               <CubePicture viewStickers={PREVIEW_STICKERS} />
             </ScenePanel>
