@@ -1,5 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {AccessibilityInfo, AppState, Dimensions} from 'react-native';
+import {AccessibilityInfo, AppState, BackHandler, Dimensions} from 'react-native';
 import {App} from '../App';
 import {createAppStore} from '../src/store';
 import {createFakeCamera, createFakeServices, createFakeStorage} from './fakeServices';
@@ -7,7 +7,9 @@ import {createFakeCamera, createFakeServices, createFakeStorage} from './fakeSer
 // Longer than the double-tap interval, and than the delay before Cube Review solves.
 const TAP_INTERVAL_MS = 600;
 
-export const PORTRAIT = {width: 390, height: 844};
+const backListeners = new Set();
+
+const PORTRAIT = {width: 390, height: 844};
 export const LANDSCAPE = {width: 844, height: 390};
 
 export function advanceTime(durationMs) {
@@ -25,6 +27,16 @@ export function setAppState(state) {
   );
 }
 
+/** Calls the newest listener, as Android does first. */
+export function pressHardwareBack() {
+  return act(async () => [...backListeners].at(-1)());
+}
+
+function addBackListener(_, listener) {
+  backListeners.add(listener);
+  return {remove: () => backListeners.delete(listener)};
+}
+
 /** Renders the whole app at Home, on the real store and navigator. */
 export async function renderApp({
   stored,
@@ -34,6 +46,7 @@ export async function renderApp({
   isScreenReaderEnabled = false,
 } = {}) {
   AppState.currentState = 'active';
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation(addBackListener);
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(isSystemMotionReduced);
   AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(isScreenReaderEnabled);
   await resizeWindow(PORTRAIT);

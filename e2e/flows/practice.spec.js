@@ -106,7 +106,7 @@ test('quick swipes and Undo lose no move', async ({page}) => {
   for (const points of swipes) {
     await swipeFinger(page, points, 1);
   }
-  await tapButtons(page, 'Undo');
+  await getButton(page, 'Undo').click();
   await expectViewsAfter(page, "R M' U");
 });
 

@@ -3,7 +3,10 @@ import {CAPTION_MOVES} from '../../test/captionMoves';
 import {expect, tapButtons} from './app';
 
 const DRAG_STEP_COUNT = 6;
-const SETTLE_MS = 450;
+const SETTLE_MS = 550;
+
+// Chromium takes a release in motion as a fling, and spends the next tap on stopping it.
+const REST_BEFORE_RELEASE_MS = 120;
 
 const sessions = new WeakMap();
 
@@ -64,7 +67,9 @@ export function getSwipePoints(
 }
 
 export async function swipeMove(page, notation, options) {
-  await swipeFinger(page, await getSwipePoints(page, notation, options));
+  await dragFinger(page, await getSwipePoints(page, notation, options));
+  await page.waitForTimeout(REST_BEFORE_RELEASE_MS);
+  await sendTouch(page, 'touchEnd');
 }
 
 /** Taps Hint and swipes one quarter turn of what it says. */

@@ -8,6 +8,7 @@ export const COLORS = {
   primary: '#534AB7',
   primaryDark: '#3C3489',
   primaryLight: '#8D84EC',
+  primaryMuted: '#B9B3F5',
   primaryTint: '#EEEDFE',
   confirm: '#12805C',
   confirmOnScene: '#3ECF8E',

@@ -47,9 +47,13 @@ export function projectPoint(point, {yawDegrees, pitchDegrees}) {
   return {x: 0.5 + x * scale, y: 0.5 - y * scale};
 }
 
-/** Projects the point `[x, y]` of a plane, which is `{center, xAxis, yAxis}`. */
-export function projectPlanePoint({center, xAxis, yAxis}, [x, y], viewAngles) {
-  return projectPoint(addVectors(center, scaleVector(xAxis, x), scaleVector(yAxis, y)), viewAngles);
+/** Returns the 3D position of the point `[x, y]` of a plane, which is `{center, xAxis, yAxis}`. */
+export function getPlanePoint({center, xAxis, yAxis}, [x, y]) {
+  return addVectors(center, scaleVector(xAxis, x), scaleVector(yAxis, y));
+}
+
+export function projectPlanePoint(plane, point, viewAngles) {
+  return projectPoint(getPlanePoint(plane, point), viewAngles);
 }
 
 /** Projects the corners of a square around the center of `plane`, clockwise from the top left. */

@@ -19,10 +19,11 @@ import {createDemonstrationSegments, createGoalViewSegments} from './practiceAni
  * first ends the drag or animation in progress, so that no move is lost or made twice.
  * `setIsPresenting` is told while a demonstration or a goal view plays.
  */
-export function createPracticeController({scene, store, playSound, setIsPresenting}) {
+export function createPracticeController({scene, store, playSound, guardTap, setIsPresenting}) {
   const {dispatch} = store;
   const getRound = () => selectRound(store.getState());
   const isEnabled = () => getRound().result === null;
+  const toggleSplitView = guardTap(() => dispatch(toggleMap()));
 
   function commitMove(viewMove) {
     playSound(isCubeRotation(viewMove) ? 'turn' : 'snap');
@@ -58,11 +59,12 @@ export function createPracticeController({scene, store, playSound, setIsPresenti
   return {
     scene,
     settleScene,
+    toggleSplitView,
     cubeTracker: createViewTracker({pickTarget: pickCubeTarget, onDragMove: recordCubeSwipe}),
     mapTracker: createViewTracker({
       pickTarget: pickMapTarget,
       onDragMove: () => dispatch(recordGesture('ringDrag')),
-      onTap: () => dispatch(toggleMap()),
+      onTap: toggleSplitView,
     }),
 
     turnLayer: createCommand(viewMove => {

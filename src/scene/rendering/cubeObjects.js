@@ -1,29 +1,18 @@
 import {
   AmbientLight,
-  ColorManagement,
   DirectionalLight,
-  DoubleSide,
   Group,
-  InstancedMesh,
   MathUtils,
   Matrix4,
-  MeshBasicMaterial,
-  MeshLambertMaterial,
   PerspectiveCamera,
-  PlaneGeometry,
   Scene,
   Vector3,
 } from 'three';
-import {RoundedBoxGeometry} from 'three/examples/jsm/geometries/RoundedBoxGeometry.js';
 import {
-  ARROW_OUTLINES,
   CAMERA_DISTANCE,
-  FACES,
   FIELD_OF_VIEW_DEGREES,
-  STICKER_COUNT,
   STICKER_GEOMETRY,
   STICKER_INDEXES,
-  UNSET_STICKER,
   getArrows,
   getAxisVector,
   getPieceStickerIndexes,
@@ -31,19 +20,10 @@ import {
 } from '../../engine';
 import {COLORS} from '../../theme/tokens';
 import {getVisibleArrowMove} from '../animation/sceneController';
-import {ARROW_PLANE_SIZES, MARKER_PLANE_SIZE, STICKER_PLANE_SIZE} from './planeSizes';
-
-// Colors pass through unconverted, so stickers match the design tokens.
-ColorManagement.enabled = false;
-
-const CUBIE_RADIUS = 0.12;
-const CUBIE_SEGMENT_COUNT = 3;
-const MAX_ARROW_COUNT = 2;
+import {createMeshes} from './cubeMeshes';
 
 // Android has a 16-bit depth buffer, so the clipping planes enclose only the cube.
 const CLIPPING_DISTANCE = 4;
-const STICKER_ELEVATION = 0.006;
-const MARKER_ELEVATION = 0.014;
 
 const AXIS_VECTORS = [0, 1, 2].map(axis => new Vector3(...getAxisVector(axis)));
 
@@ -63,68 +43,6 @@ function createPlaneMatrix({center, xAxis, yAxis}) {
   const x = new Vector3(...xAxis);
   const y = new Vector3(...yAxis);
   return new Matrix4().makeBasis(x, y, x.clone().cross(y)).setPosition(...center);
-}
-
-function createMesh(geometry, material, maxCount) {
-  const mesh = new InstancedMesh(geometry, material, maxCount);
-  mesh.frustumCulled = false;
-  return mesh;
-}
-
-function createPlaneGeometry(size, elevation) {
-  return new PlaneGeometry(size, size).translate(0, 0, elevation);
-}
-
-function createStickerMesh() {
-  return createMesh(
-    createPlaneGeometry(STICKER_PLANE_SIZE, STICKER_ELEVATION),
-    new MeshLambertMaterial(),
-    STICKER_COUNT,
-  );
-}
-
-function createMarkerMesh() {
-  const material = new MeshBasicMaterial({transparent: true, depthWrite: false});
-  return createMesh(
-    createPlaneGeometry(MARKER_PLANE_SIZE, MARKER_ELEVATION),
-    material,
-    STICKER_COUNT,
-  );
-}
-
-// Arrows stay in place above the turning layer, and a mirrored arrow shows its back side.
-function createArrowMesh(shape) {
-  const material = new MeshBasicMaterial({
-    transparent: true,
-    depthTest: false,
-    side: DoubleSide,
-    forceSinglePass: true,
-  });
-  const mesh = createMesh(
-    createPlaneGeometry(ARROW_PLANE_SIZES[shape], 0),
-    material,
-    MAX_ARROW_COUNT,
-  );
-  mesh.renderOrder = 1;
-  return mesh;
-}
-
-/** Returns the meshes by name: 'body', each sticker letter, each marker and each arrow shape. */
-function createMeshes() {
-  const bodyGeometry = new RoundedBoxGeometry(1, 1, 1, CUBIE_SEGMENT_COUNT, CUBIE_RADIUS);
-  return {
-    body: createMesh(
-      bodyGeometry,
-      new MeshLambertMaterial({color: COLORS.cubeBody}),
-      CUBIES.length,
-    ),
-    pieceMarker: createMarkerMesh(),
-    destinationMarker: createMarkerMesh(),
-    ...Object.fromEntries([...FACES, UNSET_STICKER].map(letter => [letter, createStickerMesh()])),
-    ...Object.fromEntries(
-      Object.keys(ARROW_OUTLINES).map(shape => [shape, createArrowMesh(shape)]),
-    ),
-  };
 }
 
 // Lambert shading divides by π. The shares keep white above 90% on all three visible faces.

@@ -61,7 +61,7 @@ function createSheenPaint() {
 function createStickerTexture(colorName, artImage) {
   return createTexture({pixelCount: STICKER_PIXELS, planeSize: STICKER_PLANE_SIZE}, canvas => {
     const shape = createRoundedSquare(STICKER_SHAPE.size);
-    canvas.clear(Skia.Color(COLORS.cubeBody));
+    canvas.drawRRect(createRoundedSquare(STICKER_PLANE_SIZE), createFillPaint(COLORS.cubeBody));
     canvas.drawRRect(shape, createFillPaint(STICKER_COLORS[colorName]));
     canvas.drawRRect(shape, createSheenPaint());
     if (artImage) {

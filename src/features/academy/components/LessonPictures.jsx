@@ -1,16 +1,15 @@
 import {StyleSheet, View} from 'react-native';
-import {CubePicture, getMoveCaption} from '../../../components';
-import {applyMoves, maskStickersForGoal} from '../../../engine';
+import {CubePicture} from '../../../components';
+import {maskStickersForGoal} from '../../../engine';
+import {SPACING} from '../../../theme/tokens';
 import {getRestViewAngles} from '../lessonContent';
+import {MoveIcon} from './MoveIcon';
 
 const MAX_STRIP_MOVE_COUNT = 8;
 
-/** The lesson's cube after `appliedMoves`, with the stickers that its goal does not need unset. */
-export function LessonPicture({lesson, appliedMoves = [], ...pictureProps}) {
-  const viewStickers = applyMoves(
-    maskStickersForGoal(lesson.startState, lesson.goal),
-    appliedMoves,
-  );
+/** The lesson's start state, with the stickers that its goal does not need unset. */
+export function LessonPicture({lesson, ...pictureProps}) {
+  const viewStickers = maskStickersForGoal(lesson.startState, lesson.goal);
   return (
     <CubePicture
       viewStickers={viewStickers}
@@ -31,19 +30,12 @@ export function LessonMoveStrip({lesson}) {
   return (
     <View style={styles.strip}>
       {moves.map((move, index) => (
-        <LessonPicture
-          key={index}
-          lesson={lesson}
-          appliedMoves={moves.slice(0, index)}
-          arrowMove={move}
-          label={getMoveCaption(move)}
-          size={76}
-        />
+        <MoveIcon key={index} move={move} />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center'},
+  strip: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.md},
 });

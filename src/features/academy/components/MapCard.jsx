@@ -1,9 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {useDispatch} from 'react-redux';
 import {Icon, SpringPressable} from '../../../components';
 import {AXES, MAP_RINGS, getPolarPoint} from '../../../engine';
 import {SceneViewport} from '../../../scene';
-import {toggleMap} from '../../../store';
 import {COLORS, RADIUS, SIZES} from '../../../theme/tokens';
 import {CircleMapCanvas} from '../circleMap/CircleMapCanvas';
 import {getEmptyArcAngle, getViewportPoint} from '../circleMap/mapViewport';
@@ -18,7 +16,6 @@ const CUE_POINTS = [-1.1, -0.8, -0.5, -0.2, 0.1, 0.4, 0.7].map(offset =>
 
 /** The Circle Map. As a thumbnail the whole card is a button; when open it takes ring drags. */
 export function MapCard({isOpen, controller, showsCue}) {
-  const dispatch = useDispatch();
   return (
     <View style={styles.card}>
       <View style={[styles.map, !isOpen && styles.passive]}>
@@ -29,7 +26,7 @@ export function MapCard({isOpen, controller, showsCue}) {
       </View>
       <SpringPressable
         label={isOpen ? 'Close the Circle Map' : 'Open the Circle Map'}
-        onPress={() => dispatch(toggleMap())}
+        onPress={controller.toggleSplitView}
         style={[styles.toggle, !isOpen && styles.fullCardToggle]}>
         <View style={styles.toggleIcon}>
           <Icon name={isOpen ? 'compress' : 'expand'} size={20} />

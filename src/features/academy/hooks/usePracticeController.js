@@ -1,6 +1,6 @@
 import {useLayoutEffect, useState} from 'react';
 import {shallowEqual, useSelector, useStore} from 'react-redux';
-import {useSound} from '../../../hooks';
+import {useDoubleTapGuard, useSound} from '../../../hooks';
 import {useSceneController} from '../../../scene';
 import {getHintMove, selectRound} from '../../../store';
 import {getRestViewAngles} from '../lessonContent';
@@ -12,9 +12,10 @@ export function usePracticeController(round) {
   const store = useStore();
   const scene = useSceneController();
   const playSound = useSound();
+  const guardTap = useDoubleTapGuard();
   const [isPresenting, setIsPresenting] = useState(false);
   const [controller] = useState(() =>
-    createPracticeController({scene, store, playSound, setIsPresenting}),
+    createPracticeController({scene, store, playSound, guardTap, setIsPresenting}),
   );
   const arrowMove = useSelector(state => getHintMove(selectRound(state)), shallowEqual);
   const viewStickers = getRoundViewStickers(round);

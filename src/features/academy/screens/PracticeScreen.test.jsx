@@ -1,10 +1,11 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {BackHandler} from 'react-native';
 import {CAPTION_MOVES} from '../../../../test/captionMoves';
 import {
   LANDSCAPE,
   advanceTime,
   getButton,
+  pressButton,
+  pressHardwareBack,
   renderApp,
   resizeWindow,
   setAppState,
@@ -65,6 +66,13 @@ test('the round and the open map survive resizing the window', async () => {
   expect(getButton('Close the Circle Map')).toBeOnTheScreen();
 });
 
+test('a double tap on the thumbnail leaves the map open', async () => {
+  await openAcademy('Free Play');
+  await pressButton('Open the Circle Map');
+  await pressButton('Close the Circle Map');
+  expect(getButton('Close the Circle Map')).toBeOnTheScreen();
+});
+
 test('a move plays the snap effect', async () => {
   const {services} = await openAcademy('Free Play');
   await turnLayers('R');
@@ -86,12 +94,18 @@ describe('leaving', () => {
   });
 
   test('with Android Back asks first', async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await openAcademy('Scramble', 'Hard');
     await turnLayers('R');
-    const [, pressHardwareBack] = addListener.mock.calls.at(-1);
-    await act(async () => pressHardwareBack());
+    await pressHardwareBack();
     expect(screen.getByText('Leave this round?')).toBeOnTheScreen();
+  });
+
+  test('is declined by Android Back on the question', async () => {
+    await openAcademy('Scramble', 'Hard');
+    await turnLayers('R');
+    await tapButtons('Back');
+    await pressHardwareBack();
+    expect(getButton('Hint')).toBeOnTheScreen();
   });
 });
 
