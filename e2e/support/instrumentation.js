@@ -2,7 +2,7 @@
 function countUsage() {
   const contexts = new Set();
   const timerIds = new Set();
-  const usage = {commitCount: 0, drawCallCounts: []};
+  const usage = {commitCount: 0, drawCallCounts: [], frameTimesMs: []};
   window.usage = usage;
   window.readResources = () => ({
     contextCount: [...contexts].filter(reference => reference.deref()?.isContextLost() === false)
@@ -35,11 +35,12 @@ function countUsage() {
   // three clears the cube's canvas once per frame.
   const isCubeContext = gl => gl.canvas.closest('[aria-label^=Cube]') !== null;
   const glPrototype = WebGL2RenderingContext.prototype;
-  observeCalls(
-    glPrototype,
-    'clear',
-    ({receiver}) => isCubeContext(receiver) && usage.drawCallCounts.push(0),
-  );
+  observeCalls(glPrototype, 'clear', ({receiver}) => {
+    if (isCubeContext(receiver)) {
+      usage.drawCallCounts.push(0);
+      usage.frameTimesMs.push(performance.now());
+    }
+  });
   for (const methodName of [
     'drawArrays',
     'drawElements',
@@ -68,9 +69,11 @@ export function instrumentPage(page) {
   return page.addInitScript(countUsage);
 }
 
-/** Returns the React commits, and the draw calls of each cube frame, during `runActions`. */
+/** Returns the React commits, and each cube frame's draw calls and time, during `runActions`. */
 export async function measureUsage(page, runActions) {
-  await page.evaluate(() => Object.assign(window.usage, {commitCount: 0, drawCallCounts: []}));
+  await page.evaluate(() =>
+    Object.assign(window.usage, {commitCount: 0, drawCallCounts: [], frameTimesMs: []}),
+  );
   await runActions();
   return page.evaluate(() => window.usage);
 }

@@ -1,5 +1,5 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useCallback, useEffect} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useMemo} from 'react';
 import {useSelector, useStore} from 'react-redux';
 import {useServices} from '../services/ServicesContext';
 import {selectIsScreenReaderEnabled, selectSettings} from '../store';
@@ -28,17 +28,19 @@ export function useNarration(text, repeatKey) {
   const {accessibility, narration} = useServices();
   const isScreenReaderEnabled = useSelector(selectIsScreenReaderEnabled);
   const speakText = useSpeech();
-  const isFocused = useIsFocused();
+  const utterance = useMemo(() => ({text, repeatKey}), [text, repeatKey]);
 
-  useEffect(() => {
-    if (!isFocused || !text) {
-      return undefined;
-    }
-    if (isScreenReaderEnabled) {
-      accessibility.announceForAccessibility(text);
-    } else {
-      speakText(text);
-    }
-    return narration.stopSpeech;
-  }, [accessibility, isFocused, isScreenReaderEnabled, narration, repeatKey, speakText, text]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!utterance.text) {
+        return undefined;
+      }
+      if (isScreenReaderEnabled) {
+        accessibility.announceForAccessibility(utterance.text);
+      } else {
+        speakText(utterance.text);
+      }
+      return narration.stopSpeech;
+    }, [accessibility, isScreenReaderEnabled, narration, speakText, utterance]),
+  );
 }

@@ -1,4 +1,5 @@
 import {StatusBar} from 'expo-status-bar';
+import {useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GRADIENTS, SURFACES} from '../../theme/tokens';
 import {RadialBackground} from './RadialBackground';
@@ -7,9 +8,18 @@ import {TwoPaneLayout} from './TwoPaneLayout';
 
 /**
  * Every screen's root; it takes the props of `TwoPaneLayout`. `backgroundEffect` is drawn behind
- * the panes. `sheet` is an open `Sheet`, which covers them, or a falsy value.
+ * the panes. `sheet` is an open `Sheet`, which covers them, or a falsy value. With `defersPanes`
+ * the screen opens with its header alone, so that costly panes do not delay the response to a tap.
  */
-export function Screen({surface = 'light', backgroundEffect, sheet, ...layoutProps}) {
+export function Screen({
+  surface = 'light',
+  backgroundEffect,
+  sheet,
+  defersPanes = false,
+  ...layoutProps
+}) {
+  const showsPanes = useDeferredValue(true, !defersPanes);
+  const paneProps = showsPanes ? layoutProps : {header: layoutProps.header};
   const colors = SURFACES[surface];
   return (
     <SurfaceContext value={colors}>
@@ -18,7 +28,7 @@ export function Screen({surface = 'light', backgroundEffect, sheet, ...layoutPro
         {surface === 'scene' && <RadialBackground colors={GRADIENTS.sceneBackground} />}
         {backgroundEffect}
         <View aria-hidden={Boolean(sheet)} collapsable={false} style={styles.screen}>
-          <TwoPaneLayout {...layoutProps} />
+          <TwoPaneLayout {...paneProps} />
         </View>
         {sheet}
       </View>

@@ -26,16 +26,25 @@ export function getVisibleArrowMove({arrowMove, rotation}) {
 export function createSceneController({isMotionReduced}) {
   const listeners = new Set();
   let frame = REST_FRAME;
+  let drawnFrame = null;
   let animation = null;
   let requestId = null;
 
+  function requestTick() {
+    requestId ??= requestAnimationFrame(runTick);
+  }
+
+  /** Draws the frame again even though it has not changed. */
   function requestDraw() {
-    requestId ??= requestAnimationFrame(drawFrame);
+    drawnFrame = null;
+    requestTick();
   }
 
   function updateFrame(changes) {
-    frame = {...frame, ...changes};
-    requestDraw();
+    if (Object.keys(changes).some(key => changes[key] !== frame[key])) {
+      frame = {...frame, ...changes};
+      requestTick();
+    }
   }
 
   function advanceAnimation(nowMs) {
@@ -45,23 +54,24 @@ export function createSceneController({isMotionReduced}) {
       const durationMs = segment.isMotion && isMotionReduced() ? 0 : segment.durationMs;
       const elapsedMs = nowMs - animation.segmentStartMs;
       if (elapsedMs < durationMs) {
-        frame = {...frame, ...segment.getChanges(elapsedMs / durationMs)};
+        updateFrame(segment.getChanges(elapsedMs / durationMs));
+        requestTick();
         return;
       }
-      frame = {...frame, ...animation.segments.shift().getChanges(1)};
+      updateFrame(animation.segments.shift().getChanges(1));
       animation.segmentStartMs += durationMs;
     }
     finishAnimation();
   }
 
-  function drawFrame(nowMs) {
+  function runTick(nowMs) {
     requestId = null;
     if (animation) {
       advanceAnimation(nowMs);
     }
-    listeners.forEach(listener => listener(frame));
-    if (animation) {
-      requestDraw();
+    if (frame !== drawnFrame) {
+      drawnFrame = frame;
+      listeners.forEach(listener => listener(frame));
     }
   }
 
@@ -85,6 +95,7 @@ export function createSceneController({isMotionReduced}) {
       finishAnimation();
       animation = {segments: [...segments], segmentStartMs: null, onFinish};
       updateFrame(segments[0].getChanges(0));
+      requestTick();
     },
 
     /** Calls `listener` with the next frame and each later one. Returns the unsubscribe function. */

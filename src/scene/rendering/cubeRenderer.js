@@ -24,27 +24,26 @@ export function createCubeRenderer(gl, pixelCount) {
   function disposeTextures() {
     for (const {material} of Object.values(meshes)) {
       material.map?.dispose();
-      material.map = null;
     }
   }
 
-  // A texture is drawn when its mesh first shows, since most screens never need them all.
-  function updateTextures(textureFactories) {
-    if (textureFactories !== activeTextureFactories) {
-      disposeTextures();
-      activeTextureFactories = textureFactories;
-    }
+  // Hidden meshes are prepared too, so that the first arrow or marker does not stall a turn.
+  function replaceTextures(textureFactories) {
+    disposeTextures();
     for (const [name, createTexture] of Object.entries(textureFactories)) {
-      if (meshes[name].visible) {
-        meshes[name].material.map ??= createTexture();
-      }
+      meshes[name].material.map = createTexture();
+      renderer.initTexture(meshes[name].material.map);
     }
+    renderer.compile(threeScene, camera);
+    activeTextureFactories = textureFactories;
   }
 
   return {
     drawFrame(frame, textureFactories) {
       applyFrame(frame);
-      updateTextures(textureFactories);
+      if (textureFactories !== activeTextureFactories) {
+        replaceTextures(textureFactories);
+      }
       renderer.render(threeScene, camera);
       gl.endFrameEXP();
     },

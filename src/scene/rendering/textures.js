@@ -16,8 +16,10 @@ const MARKER_STROKE_WIDTH = 0.085;
 const MARKER_DASH_INTERVALS = [0.1, 0.175];
 const SHEEN_COLORS = ['rgba(255, 255, 255, 0.2)', 'rgba(255, 255, 255, 0)'];
 
-/** Calls `draw` with a canvas in cubie sides, centered on the plane, and returns the texture. */
-function createTexture({pixelCount, planeSize}, draw) {
+const pixelCache = new Map();
+
+/** Calls `draw` with a canvas in cubie sides, centered on the plane, and returns its pixels. */
+function drawPixels({pixelCount, planeSize}, draw) {
   const surface = Skia.Surface.Make(pixelCount, pixelCount);
   const canvas = surface.getCanvas();
   canvas.clear(Skia.Color('transparent'));
@@ -25,10 +27,19 @@ function createTexture({pixelCount, planeSize}, draw) {
   canvas.scale(pixelCount / planeSize, pixelCount / planeSize);
   draw(canvas);
   const image = surface.makeImageSnapshot();
-  const {data} = readSquarePixels(image, {left: 0, top: 0, size: pixelCount});
+  const pixels = readSquarePixels(image, {left: 0, top: 0, size: pixelCount});
   image.dispose();
   surface.dispose();
-  return Object.assign(new DataTexture(data, pixelCount, pixelCount), {
+  return pixels;
+}
+
+/** Each screen has its own GL context and textures, but they share the pixels cached under `key`. */
+function createTexture(key, createPixels) {
+  if (!pixelCache.has(key)) {
+    pixelCache.set(key, createPixels());
+  }
+  const {data, width, height} = pixelCache.get(key);
+  return Object.assign(new DataTexture(data, width, height), {
     flipY: true,
     generateMipmaps: true,
     magFilter: LinearFilter,
@@ -58,8 +69,8 @@ function createSheenPaint() {
 }
 
 // Android has no multisampling, so the sticker's rounded edge is painted on the body color.
-function createStickerTexture(colorName, artImage) {
-  return createTexture({pixelCount: STICKER_PIXELS, planeSize: STICKER_PLANE_SIZE}, canvas => {
+function drawSticker(colorName, artImage) {
+  return drawPixels({pixelCount: STICKER_PIXELS, planeSize: STICKER_PLANE_SIZE}, canvas => {
     const shape = createRoundedSquare(STICKER_SHAPE.size);
     canvas.drawRRect(createRoundedSquare(STICKER_PLANE_SIZE), createFillPaint(COLORS.cubeBody));
     canvas.drawRRect(shape, createFillPaint(STICKER_COLORS[colorName]));
@@ -70,8 +81,8 @@ function createStickerTexture(colorName, artImage) {
   });
 }
 
-function createMarkerTexture({isDashed}) {
-  return createTexture({pixelCount: MARKER_PIXELS, planeSize: MARKER_PLANE_SIZE}, canvas => {
+function drawMarker({isDashed}) {
+  return drawPixels({pixelCount: MARKER_PIXELS, planeSize: MARKER_PLANE_SIZE}, canvas => {
     const shape = createRoundedSquare(MARKER_SIZE);
     const paint = createStrokePaint(COLORS.pieceMarker, MARKER_STROKE_WIDTH);
     if (isDashed) {
@@ -82,8 +93,8 @@ function createMarkerTexture({isDashed}) {
   });
 }
 
-function createArrowTexture(shape) {
-  return createTexture({pixelCount: ARROW_PIXELS, planeSize: ARROW_PLANE_SIZES[shape]}, canvas => {
+function drawArrow(shape) {
+  return drawPixels({pixelCount: ARROW_PIXELS, planeSize: ARROW_PLANE_SIZES[shape]}, canvas => {
     const path = createPolygonPath(ARROW_OUTLINES[shape].map(([x, y]) => [x, -y]));
     canvas.drawPath(path, createStrokePaint(ARROW_COLORS[shape].outline, ARROW_OUTLINE_WIDTH));
     canvas.drawPath(path, createFillPaint(ARROW_COLORS[shape].fill));
@@ -91,21 +102,22 @@ function createArrowTexture(shape) {
 }
 
 /**
- * Returns, by mesh name, the function that creates the mesh's texture. `artImages` maps color names
- * to Skia images, or is null for plain colors.
+ * Returns, by mesh name, the function that creates the mesh's texture. `artImages` is the result
+ * of `useArtImages`.
  */
 export function getTextureFactories(colorScheme, artImages) {
   const stickerEntries = [...FACES, UNSET_STICKER].map(letter => {
     const colorName = colorScheme[letter] ?? 'unset';
-    return [letter, () => createStickerTexture(colorName, artImages?.[colorName])];
+    const key = `${colorName}:${artImages?.theme ?? 'plain'}`;
+    return [letter, () => createTexture(key, () => drawSticker(colorName, artImages?.[colorName]))];
   });
   const arrowEntries = Object.keys(ARROW_OUTLINES).map(shape => [
     shape,
-    () => createArrowTexture(shape),
+    () => createTexture(shape, () => drawArrow(shape)),
   ]);
   return {
     ...Object.fromEntries([...stickerEntries, ...arrowEntries]),
-    pieceMarker: () => createMarkerTexture({isDashed: false}),
-    destinationMarker: () => createMarkerTexture({isDashed: true}),
+    pieceMarker: () => createTexture('piece', () => drawMarker({isDashed: false})),
+    destinationMarker: () => createTexture('destination', () => drawMarker({isDashed: true})),
   };
 }

@@ -1,10 +1,11 @@
 import {useImage} from '@shopify/react-native-skia';
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
-import {selectThemeArt} from '../../store';
+import {selectSettings, selectThemeArt} from '../../store';
 
-/** Returns the theme's art as Skia images by color name; null until all six have loaded. */
+/** Returns the theme's art as Skia images by color name, with `theme`; null until all load. */
 export function useArtImages() {
+  const theme = useSelector(state => selectSettings(state).theme);
   const art = useSelector(selectThemeArt);
   const white = useImage(art?.white);
   const yellow = useImage(art?.yellow);
@@ -14,6 +15,6 @@ export function useArtImages() {
   const orange = useImage(art?.orange);
   return useMemo(() => {
     const images = {white, yellow, blue, green, red, orange};
-    return Object.values(images).every(Boolean) ? images : null;
-  }, [white, yellow, blue, green, red, orange]);
+    return Object.values(images).every(Boolean) ? {...images, theme} : null;
+  }, [theme, white, yellow, blue, green, red, orange]);
 }

@@ -1,4 +1,4 @@
-import {Fragment} from 'react';
+import {Fragment, startTransition, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {
@@ -38,7 +38,16 @@ function LessonCard({lesson, starCount, isNext, onPress}) {
 export function LessonList({onOpenLesson}) {
   const lessonStars = useSelector(state => selectProgress(state).lessonStars);
   const nextLesson = LESSONS.find(({id}) => !lessonStars[id]);
-  return STAGES.map(goal => (
+  const [groupCount, setGroupCount] = useState(1);
+
+  // Themed cube pictures are costly, so the groups below the first are added one render at a time.
+  useEffect(() => {
+    if (groupCount < STAGES.length) {
+      startTransition(() => setGroupCount(groupCount + 1));
+    }
+  }, [groupCount]);
+
+  return STAGES.slice(0, groupCount).map(goal => (
     <Fragment key={goal}>
       <Row style={styles.groupHeader}>
         <GoalPicture goal={goal} size={36} />

@@ -18,6 +18,7 @@ export function AcademyScreen({navigation}) {
 
   return (
     <Screen
+      defersPanes
       isScrollable
       header={<ScreenHeader title="Academy" trailing={<TotalStars />} />}
       primary={

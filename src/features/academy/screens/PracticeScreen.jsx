@@ -73,6 +73,7 @@ export function PracticeScreen() {
 
   return (
     <Screen
+      defersPanes
       surface="scene"
       stackedFlex={[0, 1]}
       sideBySideFlex={[0, 1]}

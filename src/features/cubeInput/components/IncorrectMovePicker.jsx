@@ -64,6 +64,7 @@ export function IncorrectMovePicker({isBusy, onSelectFace, onDone}) {
 
   return (
     <Screen
+      defersPanes
       stackedFlex={[isCompact ? 2 : 1.9, 1]}
       sideBySideFlex={[1.25, 1]}
       header={<ScreenHeader title={QUESTION} backLabel="Cancel" />}

@@ -1,6 +1,6 @@
 import {useCallback, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {useDispatch, useSelector, useStore} from 'react-redux';
+import {shallowEqual, useDispatch, useSelector, useStore} from 'react-redux';
 import {
   AppText,
   Button,
@@ -40,8 +40,9 @@ export function StickerEditor({face, isBusy, onSelectFace, onBack, onDone}) {
 
   // A cube in mid-paint is rarely valid, so nothing is flagged before the first check.
   const isChecked = checkCount > 0 || cube.scan !== null;
-  const flaggedIndexes = useSelector(state =>
-    isChecked ? selectFlaggedIndexes(state) : NO_INDEXES,
+  const flaggedIndexes = useSelector(
+    state => (isChecked ? selectFlaggedIndexes(state) : NO_INDEXES),
+    shallowEqual,
   );
   const countMessage = isChecked ? getCountMessage(cube) : null;
   const counts = countStickers(cube.stickers);
@@ -94,6 +95,7 @@ export function StickerEditor({face, isBusy, onSelectFace, onBack, onDone}) {
 
   return (
     <Screen
+      defersPanes
       stackedFlex={[1, 1.45]}
       header={
         <ScreenHeader

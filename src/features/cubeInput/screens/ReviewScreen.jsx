@@ -111,6 +111,7 @@ export function ReviewScreen({navigation}) {
 
   return (
     <Screen
+      defersPanes
       stackedFlex={[1, status === 'invalid' ? 1.7 : 1.15]}
       header={<ScreenHeader title="Your cube" />}
       primary={<ReviewCube cube={cube} flaggedIndexes={flaggedIndexes} />}

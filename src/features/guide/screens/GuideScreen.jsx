@@ -63,6 +63,7 @@ function GuidePlayer({guide, onFinish}) {
 
   return (
     <Screen
+      defersPanes
       surface="scene"
       header={<ScreenHeader title={`Step ${progress.stepNumber} of ${progress.stepCount}`} />}
       primary={
