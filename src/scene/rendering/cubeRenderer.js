@@ -27,14 +27,13 @@ export function createCubeRenderer(gl, pixelCount) {
     }
   }
 
-  // Hidden meshes are prepared too, so that the first arrow or marker does not stall a turn.
   function replaceTextures(textureFactories) {
     disposeTextures();
     for (const [name, createTexture] of Object.entries(textureFactories)) {
       meshes[name].material.map = createTexture();
-      renderer.initTexture(meshes[name].material.map);
+      // Rendering an empty mesh once compiles its shader, so the first arrow does not stall a turn.
+      meshes[name].visible = true;
     }
-    renderer.compile(threeScene, camera);
     activeTextureFactories = textureFactories;
   }
 
