@@ -42,6 +42,18 @@ export const ACADEMY_SCENARIOS = {
     await captureScreen('result-level-up', 1200);
   },
 
+  async errorBoundary({page, launchApp, captureScreen}) {
+    await launchApp();
+    // The error that this scenario provokes is logged, and is no failure.
+    page.removeAllListeners('console');
+    await page.evaluate(() => {
+      WebGL2RenderingContext.prototype.createProgram = null;
+    });
+    await tapButtons(page, 'Academy', 'Free Play');
+    await getButton(page, 'Home').waitFor();
+    await captureScreen('error');
+  },
+
   async lesson({page, launchApp, captureScreen}) {
     await launchApp();
     await tapButtons(page, 'Academy', /^The Elevator/);

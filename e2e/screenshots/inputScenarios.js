@@ -1,6 +1,18 @@
-import {CORNER_SLOTS, replaceSticker, swapStickers} from '../../src/engine';
+import {
+  CORNER_SLOTS,
+  SOLVED_STICKERS,
+  applyMoves,
+  parseMoves,
+  replaceSticker,
+  swapStickers,
+} from '../../src/engine';
 import {createStoredGuide} from '../../test/storedStates';
-import {SCRAMBLED_STICKERS, twistPiece} from '../../test/syntheticScan';
+import {
+  MIRRORED_COLOR_SCHEME,
+  SCRAMBLED_STICKERS,
+  createRedOrangeBlends,
+  twistPiece,
+} from '../../test/syntheticScan';
 import {answerGate, tapButtons, tapGuardedButton} from '../support/app';
 import {
   captureImage,
@@ -56,6 +68,30 @@ export const INPUT_SCENARIOS = {
     await captureScreen('review-valid', 1500);
     await tapButtons(page, 'Start Guide');
     await captureScreen('review-replace-guide');
+  },
+
+  async repairedScan({page, launchApp, captureScreen}) {
+    await installCamera(page);
+    await launchApp();
+    await tapButtons(page, 'Solve My Cube', 'Scan');
+    await scanFaces(page, SCRAMBLED_STICKERS, {
+      blends: createRedOrangeBlends({redIndex: 20, orangeIndex: 28, fraction: 0.55}),
+    });
+    await captureScreen('review-unconfirmed', 1000);
+    await tapButtons(page, 'Check squares');
+    await captureScreen('review-confirm-sticker');
+  },
+
+  async ambiguousScan({page, launchApp, captureScreen}) {
+    await installCamera(page);
+    await launchApp();
+    await tapButtons(page, 'Solve My Cube', 'Scan');
+    await scanFaces(page, applyMoves(SOLVED_STICKERS, parseMoves('U')), {
+      colorScheme: MIRRORED_COLOR_SCHEME,
+    });
+    await captureScreen('review-ambiguous', 1000);
+    await tapButtons(page, 'It matches');
+    await captureScreen('review-thinking', 0);
   },
 
   async twistedCorner({page, launchApp, captureScreen}) {

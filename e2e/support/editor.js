@@ -7,7 +7,7 @@ import {
 } from '../../src/engine';
 import {getButton} from './app';
 
-export function getNetCell(page, stickerIndex) {
+function getNetCell(page, stickerIndex) {
   const {face, row, column} = STICKER_GEOMETRY[stickerIndex];
   return getButton(
     page,

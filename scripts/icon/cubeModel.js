@@ -15,7 +15,7 @@ const BLUE = [47, 117, 248];
 const GREEN = [18, 214, 148];
 const PINK = [255, 128, 122];
 
-function clamp(value, min, max) {
+function clampValue(value, min, max) {
   return Math.min(Math.max(value, min), max);
 }
 
@@ -33,9 +33,9 @@ function getRoundedBoxDistance(point, halfSize, radius) {
 
 function findCubieInLayers([x, y, z], minLayer, maxLayer) {
   const center = [
-    clamp(Math.round(x), -1, 1),
-    clamp(Math.round(y), minLayer, maxLayer),
-    clamp(Math.round(z), -1, 1),
+    clampValue(Math.round(x), -1, 1),
+    clampValue(Math.round(y), minLayer, maxLayer),
+    clampValue(Math.round(z), -1, 1),
   ];
   const offset = [x - center[0], y - center[1], z - center[2]];
   return {center, offset, distance: getRoundedBoxDistance(offset, CUBIE_HALF_SIZE, CUBIE_RADIUS)};
@@ -72,7 +72,7 @@ function getMouthColor(x, y) {
 }
 
 function getCheekColor(x, y) {
-  const opacity = 0.85 * clamp(6 * (1 - Math.hypot(x / 0.27, (y - 0.17) / 0.17)), 0, 1);
+  const opacity = 0.85 * clampValue(6 * (1 - Math.hypot(x / 0.27, (y - 0.17) / 0.17)), 0, 1);
   return mixColors(YELLOW, PINK, opacity);
 }
 
@@ -89,7 +89,7 @@ function getStickerColor([x, y], color) {
   if (color === BODY || getRoundedBoxDistance([x, y], STICKER_HALF_SIZE, STICKER_RADIUS) > 0) {
     return BODY;
   }
-  return mixColors(color, WHITE, 0.3 * clamp(y - 0.6 * x + 0.3, 0, 1) ** 2);
+  return mixColors(color, WHITE, 0.3 * clampValue(y - 0.6 * x + 0.3, 0, 1) ** 2);
 }
 
 function getCubieColor({center: [column, layer, depth], offset: [x, y, z]}) {
@@ -117,4 +117,4 @@ function getMaterial(point) {
   return {color, isSticker: color !== BODY};
 }
 
-module.exports = {clamp, getDistance, getMaterial};
+module.exports = {clampValue, getDistance, getMaterial};

@@ -17,7 +17,6 @@ export const ILLUSTRATIONS = {
   pointingHand: require('@lobehub/fluent-emoji-3d/assets/1f446.webp'),
   openHands: require('@lobehub/fluent-emoji-3d/assets/1f450.webp'),
   wavingHand: require('@lobehub/fluent-emoji-3d/assets/1f44b.webp'),
-  bulb: require('@lobehub/fluent-emoji-3d/assets/1f4a1.webp'),
   moon: require('@lobehub/fluent-emoji-3d/assets/1f319.webp'),
   cycle: require('@lobehub/fluent-emoji-3d/assets/1f504.webp'),
   heart: require('@lobehub/fluent-emoji-3d/assets/1f49c.webp'),

@@ -80,7 +80,7 @@ export function replaceSticker(stickers, stickerIndex, sticker) {
   return stickers.slice(0, stickerIndex) + sticker + stickers.slice(stickerIndex + 1);
 }
 
-export function getFaceByNormal(normal) {
+function getFaceByNormal(normal) {
   return FACES.find(face => Math.round(getDotProduct(FACE_FRAMES[face].normal, normal)) === 1);
 }
 

@@ -24,7 +24,7 @@ const MOVE_GEOMETRY = {
 };
 
 export const SLICES = ['M', 'E', 'S'];
-export const CUBE_ROTATIONS = ['x', 'y', 'z'];
+const CUBE_ROTATIONS = ['x', 'y', 'z'];
 
 export const FACE_MOVES = listMoves(FACES);
 export const SLICE_MOVES = listMoves(SLICES);

@@ -67,7 +67,7 @@ export function getViewStickers(stickers, orientation) {
 }
 
 /** The inverse of `getViewStickers`: returns `{stickers, orientation}`. */
-export function getCubeFromView(viewStickers) {
+function getCubeFromView(viewStickers) {
   const orientation = {
     topFace: viewStickers[getCenterIndex('U')],
     frontFace: viewStickers[getCenterIndex('F')],

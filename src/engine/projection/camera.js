@@ -20,7 +20,7 @@ export const CAMERA_DISTANCE = 15;
 
 export const DEFAULT_VIEW_ANGLES = {yawDegrees: 29, pitchDegrees: 26};
 export const BOTTOM_VIEW_ANGLES = {yawDegrees: 29, pitchDegrees: -34};
-export const TOP_VIEW_ANGLES = {yawDegrees: 29, pitchDegrees: 42};
+const TOP_VIEW_ANGLES = {yawDegrees: 29, pitchDegrees: 42};
 
 /** The view that shows what each stage achieves. */
 export const STAGE_VIEW_ANGLES = {

@@ -64,7 +64,7 @@ function getStartFrame(step) {
 
 /** Returns the animation of `step` at normal speed. */
 export function createStepSegments(step) {
-  const {phase, stickers, move, orientation} = step;
+  const {phase, stickers, orientation, completedStage} = step;
   const viewMove = getStepViewMove(step);
   if (viewMove) {
     return createMoveSegments(getStartFrame(step), viewMove);
@@ -73,10 +73,10 @@ export function createStepSegments(step) {
   if (phase !== 'stageEnd') {
     return [createStaticSegment({...REST_FRAME, viewStickers})];
   }
-  const stageStickers = getViewStickers(maskStickersForGoal(stickers, move.stage), orientation);
+  const stageStickers = getViewStickers(maskStickersForGoal(stickers, completedStage), orientation);
   return [
     createStaticSegment({...REST_FRAME, viewStickers: stageStickers}),
-    createTiltSegment(DEFAULT_VIEW_ANGLES, STAGE_VIEW_ANGLES[move.stage]),
+    createTiltSegment(DEFAULT_VIEW_ANGLES, STAGE_VIEW_ANGLES[completedStage]),
     createStaticSegment({}, STAGE_HIGHLIGHT_MS),
     createStaticSegment({viewStickers}),
   ];

@@ -17,7 +17,7 @@ function createStep(move, overrides) {
     phase: 'move',
     isReversed: false,
     stickers: SOLVED_STICKERS,
-    move: {stage: 'cross', targetStickerIndex: null, ...move},
+    move: {targetStickerIndex: null, ...move},
     orientation: DEFAULT_ORIENTATION,
     previousOrientation: DEFAULT_ORIENTATION,
     ...overrides,
@@ -58,7 +58,9 @@ test('the piece and its destination are marked before the move', () => {
 });
 
 test('the end of the cross tips the view to the bottom', () => {
-  const segments = createStepSegments(createStep({face: 'F', turns: 1}, {phase: 'stageEnd'}));
+  const segments = createStepSegments(
+    createStep({face: 'F', turns: 1}, {phase: 'stageEnd', completedStage: 'cross'}),
+  );
   expect(getFinalChanges(segments).viewAngles).toEqual(BOTTOM_VIEW_ANGLES);
 });
 

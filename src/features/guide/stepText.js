@@ -26,8 +26,8 @@ export function getStepText(step, colorScheme) {
     case 'move':
       return {caption: getMoveCaption(viewMove), narration: getMoveSentence(viewMove)};
     case 'stageEnd': {
-      const caption = `${getStageTitle(step.move.stage, colorScheme)} done!`;
-      return {caption, narration: `${caption} ${STAGE_PRAISE[step.move.stage]}`};
+      const caption = `${getStageTitle(step.completedStage, colorScheme)} done!`;
+      return {caption, narration: `${caption} ${STAGE_PRAISE[step.completedStage]}`};
     }
     default:
       return {

@@ -2,8 +2,8 @@
 // Points are `{x, y}` in the scene's square viewport, from 0 to 1.
 
 /** The travel in points after which a touch is a drag. */
-export const DRAG_THRESHOLD = 8;
-export const HOLD_DURATION_MS = 350;
+const DRAG_THRESHOLD = 8;
+const HOLD_DURATION_MS = 350;
 
 /**
  * Follows the first finger of each gesture and ignores the others. `createTouchHandler(point, size)`

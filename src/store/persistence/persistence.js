@@ -8,7 +8,7 @@ const STORAGE_FORMAT_VERSION = 1;
 /** Replaces the state of the slice `payload.name` with `payload.state`. */
 export const restoreSlice = createAction('persistence/restoreSlice');
 
-export function getStorageKey(sliceName) {
+function getStorageKey(sliceName) {
   return `twistling.v${STORAGE_FORMAT_VERSION}.${sliceName}`;
 }
 

@@ -1,5 +1,11 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {STAGES, applyMoves, invertMove, listIncorrectMoves} from '../../engine';
+import {
+  STAGES,
+  applyMoves,
+  getGuideOrientation,
+  invertMove,
+  listIncorrectMoves,
+} from '../../engine';
 import {getStepMoveIndex, selectGuide} from '../slices/guideSlice';
 
 export function getStickersAtIndex({sourceState, moves}, index) {
@@ -16,11 +22,13 @@ function getGuideStep(solution, phase, frontFace, isReversed) {
     isReversed,
     stickers: getStickersAtIndex(solution, solution.currentIndex),
     move: isReversed ? invertMove(solutionMove) : solutionMove,
-    previousOrientation: {topFace: 'U', frontFace},
-    orientation: {
-      topFace: 'U',
-      frontFace: phase === 'rotation' ? solutionMove.frontFace : frontFace,
-    },
+    previousOrientation: getGuideOrientation(frontFace),
+    orientation: getGuideOrientation(phase === 'rotation' ? solutionMove.frontFace : frontFace),
+    // One move can complete several stages; this is the last of them.
+    completedStage:
+      phase === 'stageEnd'
+        ? STAGES[STAGES.indexOf(solution.moves[solution.currentIndex].stage) - 1]
+        : null,
   };
 }
 

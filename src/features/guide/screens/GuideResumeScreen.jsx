@@ -11,7 +11,7 @@ import {
   ScrollColumn,
   useWindowLayout,
 } from '../../../components';
-import {getViewStickers} from '../../../engine';
+import {getGuideOrientation, getViewStickers} from '../../../engine';
 import {useDoubleTapGuard, useNarration} from '../../../hooks';
 import {
   BLANK_STICKERS,
@@ -36,7 +36,7 @@ export function GuideResumeScreen({navigation}) {
   const [isChoosing, setIsChoosing] = useState(false);
   const {solution, colorScheme} = guide;
   const moveIndex = Math.max(0, getStepMoveIndex(guide));
-  const orientation = {topFace: 'U', frontFace: solution.moves[moveIndex].frontFace};
+  const orientation = getGuideOrientation(solution.moves[moveIndex].frontFace);
   const frontColor = colorScheme[orientation.frontFace];
 
   useNarration(

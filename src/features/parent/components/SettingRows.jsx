@@ -5,7 +5,7 @@ import {COLORS, RADIUS, SIZES, SURFACES} from '../../../theme/tokens';
 
 const INACTIVE_TRACK_COLOR = '#C4C2D6';
 
-export function SettingLabel({icon, title, detail, children}) {
+function SettingLabel({icon, title, detail, children}) {
   return (
     <Row style={styles.row}>
       <IconDisc name={icon} size={44} />
