@@ -60,10 +60,12 @@ export function createTouchTracker(createTouchHandler) {
       if (findActiveTouch(changedTouches)) {
         cancelTouch();
       }
+      // A touch can arrive before the first layout, when it has no position in the viewport.
+      if (activeTouch || getSquareSize() === 0) {
+        return;
+      }
       const [start] = changedTouches;
-      const handler = activeTouch
-        ? null
-        : createTouchHandler(getViewportPoint(start), getSquareSize());
+      const handler = createTouchHandler(getViewportPoint(start), getSquareSize());
       if (handler) {
         const holdTimerId = setTimeout(holdTouch, HOLD_DURATION_MS);
         activeTouch = {start, handler, holdTimerId, isDrag: false, isHeld: false};
