@@ -10,6 +10,7 @@ export function createStoredGuide(stickers, currentIndex) {
     phase: currentIndex === 0 ? 'orientation' : 'move',
     frontFace: solution.moves[Math.max(0, currentIndex - 1)].frontFace,
     isReversed: false,
+    hasSkippedMove: false,
     priorMoveStages: [],
   };
 }

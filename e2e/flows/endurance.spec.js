@@ -11,7 +11,7 @@ import {swipeFinger} from '../support/practice';
 
 const ACTION_COUNT = 2000;
 const ACTIONS_PER_RETURN_HOME = 100;
-const MAX_STACK_DEPTH = 15;
+const MAX_ATTEMPT_COUNT = 40;
 const STORED = {guide: createStoredGuide(SCRAMBLED_STICKERS, 20)};
 
 /** Runs in the page. Returns the label and center of each enabled control that a finger can reach. */
@@ -27,8 +27,21 @@ function listReachableControls() {
   );
 }
 
+/** Skips the time in which a new screen ignores touches. A screen with no control is a dead end. */
+async function waitForControls(page) {
+  for (let count = 0; count < MAX_ATTEMPT_COUNT; count++) {
+    const controls = await page.evaluate(listReachableControls);
+    if (controls.length > 0) {
+      return controls;
+    }
+    await page.clock.fastForward(500);
+    await page.waitForTimeout(count * 20);
+  }
+  throw new Error(`no control is reachable after ${MAX_ATTEMPT_COUNT} attempts`);
+}
+
 async function pressBack(page) {
-  const controls = await page.evaluate(listReachableControls);
+  const controls = await waitForControls(page);
   const exit = controls.findLast(({label}) => /^(Back|Cancel|Close|Leave|Home)$/.test(label));
   if (exit) {
     await page.touchscreen.tap(exit.x, exit.y);
@@ -38,12 +51,10 @@ async function pressBack(page) {
 async function runRandomAction(page, getRandom) {
   const {width, height} = page.viewportSize();
   const getRandomPoint = () => ({x: getRandom() * width, y: getRandom() * height});
+  const controls = await waitForControls(page);
   const choice = getRandom();
   if (choice < 0.7) {
-    const {x, y} = pickRandomItem(
-      [...(await page.evaluate(listReachableControls)), getRandomPoint()],
-      getRandom,
-    );
+    const {x, y} = pickRandomItem([...controls, getRandomPoint()], getRandom);
     await page.touchscreen.tap(x, y);
   } else if (choice < 0.92) {
     await swipeFinger(page, [getRandomPoint(), getRandomPoint()], 2);
@@ -57,7 +68,7 @@ async function runRandomAction(page, getRandom) {
 
 async function returnHome(page) {
   const homeButton = getButton(page, 'Solve My Cube');
-  for (let count = 0; count < MAX_STACK_DEPTH && !(await homeButton.isVisible()); count++) {
+  for (let count = 0; count < MAX_ATTEMPT_COUNT && !(await homeButton.isVisible()); count++) {
     await pressBack(page);
     await page.waitForTimeout(200);
   }
@@ -69,6 +80,7 @@ test('2,000 random taps, swipes, Back presses and resizes give no error and no d
 }) => {
   test.setTimeout(1_800_000);
   const getRandom = seedrandom(process.env.ENDURANCE_SEED ?? 'endurance');
+  await page.clock.install();
   await installCamera(page);
   await page.addInitScript({path: require.resolve('seedrandom/seedrandom.min.js')});
   await openApp(page, {stored: STORED});
@@ -101,7 +113,9 @@ test('50 visits to the cube screens leak no GL context, timer or listener', asyn
     for (let index = 0; index < count; index++) {
       await visits[index % visits.length]();
       await expect.poll(async () => (await readResources(page)).contextCount).toBeGreaterThan(0);
-      await returnHome(page);
+      while (!(await getButton(page, 'Solve My Cube').isVisible())) {
+        await tapButtons(page, 'Back');
+      }
     }
     await page.waitForTimeout(2000);
     return readResources(page);

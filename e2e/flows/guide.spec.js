@@ -61,6 +61,7 @@ test('thirty rapid mixed taps leave the counter and the cube in agreement', asyn
   ];
   await openApp(page, {stored: {guide: GUIDE}});
   await resumeGuide(page);
+  await getButton(page, 'Play').tap({trial: true});
   const boxes = await Promise.all(labels.map(label => getButton(page, label).boundingBox()));
   for (let count = 0; count < 29; count++) {
     const {x, y, width, height} = pickRandomItem(boxes, getRandom);

@@ -37,6 +37,8 @@ export const GUIDE_SCENARIOS = {
     await resumeGuide(page);
     await tapButtons(page, 'Step forward');
     await captureScreen('guide-spin', 2 * TURN_MS);
+    await tapButtons(page, 'Step forward');
+    await captureScreen('guide-skipped-turn');
   },
 
   async guideStageEnd({page, launchApp, captureScreen}) {
@@ -44,7 +46,7 @@ export const GUIDE_SCENARIOS = {
       stored: {guide: createGuideAtMove((move, index) => move.stage !== moves[index + 1].stage)},
     });
     await resumeGuide(page);
-    await tapButtons(page, 'Yes');
+    await tapGuardedButton(page, 'Yes');
     await captureScreen('guide-stage-end', 1200);
   },
 
@@ -64,7 +66,7 @@ export const GUIDE_SCENARIOS = {
       },
     });
     await resumeGuide(page);
-    await tapButtons(page, 'Yes');
+    await tapGuardedButton(page, 'Yes');
     await captureScreen('guide-final-check');
     await tapButtons(page, 'Not yet');
     await captureScreen('guide-not-yet');

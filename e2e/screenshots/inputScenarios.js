@@ -63,7 +63,9 @@ export const INPUT_SCENARIOS = {
     await captureScreen('scan-second-face');
     await tapGuardedButton(page, 'Take picture');
     await captureScreen('scan-duplicate');
-    await tapButtons(page, 'Try again');
+    await tapButtons(page, 'Back', 'Scan');
+    await captureScreen('scan-continue');
+    await tapButtons(page, 'Same');
     await scanFaces(page, SCRAMBLED_STICKERS, {stepIndexes: [1, 2, 3, 4, 5]});
     await captureScreen('review-valid', 1500);
     await tapButtons(page, 'Start Guide');

@@ -40,7 +40,11 @@ export async function tapButtons(page, ...names) {
 
 /** Taps a button that ignores the second tap of a double tap. */
 export async function tapGuardedButton(page, name) {
-  await page.waitForTimeout(DOUBLE_TAP_WAIT_MS);
+  await getButton(page, name).waitFor();
+  await page.evaluate(
+    delayMs => new Promise(resolve => setTimeout(resolve, delayMs)),
+    DOUBLE_TAP_WAIT_MS,
+  );
   await tapButtons(page, name);
 }
 

@@ -67,6 +67,8 @@ export function getSwipePoints(
 }
 
 export async function swipeMove(page, notation, options) {
+  // A trial click touches nothing; it waits until the cube can be touched.
+  await getCube(page).click({trial: true});
   await dragFinger(page, await getSwipePoints(page, notation, options));
   await page.waitForTimeout(REST_BEFORE_RELEASE_MS);
   await sendTouch(page, 'touchEnd');

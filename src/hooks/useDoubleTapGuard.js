@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-const DOUBLE_TAP_INTERVAL_MS = 500;
+export const DOUBLE_TAP_INTERVAL_MS = 500;
 
 function createDoubleTapGuard() {
   let lastTapMs = -Infinity;

@@ -6,12 +6,12 @@ import {Sheet} from './Sheet';
 import {Column} from './Stack';
 
 /** Asks before something is lost. `cancel` and `confirm` are the props of the two buttons. */
-export function ConfirmSheet({title, message, illustration, cancel, confirm}) {
+export function ConfirmSheet({title, message, illustration, cancel, confirm, onClose}) {
   useNarration(`${title} ${message}`);
   return (
     <Sheet
       title={title}
-      onClose={cancel.onPress}
+      onClose={onClose ?? cancel.onPress}
       actions={
         <>
           <Button flex={1} variant="secondary" {...confirm} />

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {GRADIENTS, SURFACES} from '../../theme/tokens';
 import {RadialBackground} from './RadialBackground';
 import {SurfaceContext} from './SurfaceContext';
+import {TouchBlocker} from './TouchBlocker';
 import {TwoPaneLayout} from './TwoPaneLayout';
 
 /**
@@ -30,7 +31,7 @@ export function Screen({
         <View aria-hidden={Boolean(sheet)} collapsable={false} style={styles.screen}>
           <TwoPaneLayout {...paneProps} />
         </View>
-        {sheet}
+        {sheet || <TouchBlocker />}
       </View>
     </SurfaceContext>
   );

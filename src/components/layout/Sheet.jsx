@@ -8,6 +8,7 @@ import {AppText} from '../controls/AppText';
 import {IconButton} from '../controls/IconButton';
 import {Column, Row, ScrollColumn} from './Stack';
 import {SurfaceContext} from './SurfaceContext';
+import {TouchBlocker} from './TouchBlocker';
 import {useWindowLayout} from './WindowLayoutProvider';
 
 const MAX_SHEET_WIDTH = 480;
@@ -74,6 +75,7 @@ export function Sheet({title, onClose, actions, children}) {
           <ScrollColumn>{children}</ScrollColumn>
           {actions && <Row align="stretch">{actions}</Row>}
         </View>
+        <TouchBlocker />
       </Animated.View>
     </SurfaceContext>
   );

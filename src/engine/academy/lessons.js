@@ -18,6 +18,10 @@ export const LESSONS = [
     'U',
     getAlgorithm('cornerInsert', 'inverse'),
   ]),
+  createLesson('leftFrontCorner', 'Backward on the left', 'firstLayer', [
+    "U'",
+    getAlgorithm('cornerInsert', 'mirrorInverse'),
+  ]),
   createLesson('rightEdge', 'The Slide', 'secondLayer', ['U', getAlgorithm('edgeInsert')]),
   createLesson('leftEdge', 'Left Slide', 'secondLayer', [
     "U'",

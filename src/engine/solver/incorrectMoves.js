@@ -23,9 +23,12 @@ function listSubstitutions(move, previousFrontFace) {
   const substitutions = [
     {kind: 'oppositeDirection', moves: [invertMove(move)]},
     {kind: 'skipped', moves: []},
-    move.turns === 2
-      ? {kind: 'incomplete', moves: [{face: move.face, turns: 1}]}
-      : {kind: 'repeated', moves: [move, move]},
+    ...(move.turns === 2
+      ? [
+          {kind: 'incomplete', moves: [{face: move.face, turns: 1}]},
+          {kind: 'incompleteInverse', moves: [{face: move.face, turns: -1}]},
+        ]
+      : [{kind: 'repeated', moves: [move, move]}]),
     // The opposite layer follows the same arrow, which is the inverse as seen from its own face.
     {kind: 'oppositeLayer', moves: [invertMove({...move, face: getOppositeFace(move.face)})]},
   ];

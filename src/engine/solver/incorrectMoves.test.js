@@ -17,7 +17,7 @@ function listForSecondStep(notation, frontFace) {
 
 test.each([
   ['R', 'F', ['oppositeDirection', 'skipped', 'repeated', 'oppositeLayer']],
-  ['R2', 'F', ['skipped', 'incomplete', 'oppositeLayer']],
+  ['R2', 'F', ['skipped', 'incomplete', 'incompleteInverse', 'oppositeLayer']],
   ['B', 'R', ['oppositeDirection', 'skipped', 'repeated', 'oppositeLayer', 'rotationSkipped']],
 ])('%s with frontFace %s has the kinds %j', (notation, frontFace, expectedKinds) => {
   expect(listForSecondStep(notation, frontFace).map(({kind}) => kind)).toEqual(expectedKinds);
@@ -28,6 +28,7 @@ test.each([
   ['skipped', 'B', 'U'],
   ['repeated', 'B', 'U B2'],
   ['incomplete', 'B2', 'U B'],
+  ['incompleteInverse', 'B2', "U B'"],
   ['oppositeLayer', 'B', "U F'"],
   ['rotationSkipped', 'B', 'U R'],
 ])('%s for %s with frontFace R gives the stickers after %s', (kind, notation, madeNotation) => {

@@ -1,6 +1,6 @@
 import {DEFAULT_VIEW_ANGLES} from '../../engine';
 
-const LEFT_SIDE_LESSON_IDS = ['leftCorner', 'leftEdge'];
+const LEFT_SIDE_LESSON_IDS = ['leftCorner', 'leftFrontCorner', 'leftEdge'];
 const LEFT_VIEW_ANGLES = {...DEFAULT_VIEW_ANGLES, yawDegrees: -DEFAULT_VIEW_ANGLES.yawDegrees};
 
 /** The narrated sentence of each lesson, by lesson id. */
@@ -12,6 +12,7 @@ export const LESSON_SENTENCES = {
   rightCorner: 'The Elevator goes up, picks up the white corner, and comes back down.',
   leftCorner: 'The Elevator works on the left side too: up, pick up, down.',
   frontCorner: 'When white looks at you, move it away, then bring it back into the Elevator.',
+  leftFrontCorner: 'The Backward Elevator works on the left too: away, up, back, down.',
   rightEdge: 'The Slide takes a piece from the top down to its spot on the right.',
   leftEdge: 'The Slide works to the left too, just like in a mirror.',
   topLine: 'The Sunrise turns a yellow line into a yellow cross.',

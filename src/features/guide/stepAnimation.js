@@ -16,6 +16,9 @@ import {
 } from '../../engine';
 import {REST_FRAME, createMoveSegments, createStaticSegment, createTiltSegment} from '../../scene';
 
+/** The time that the child gets for each quarter turn, after it is shown. */
+export const CHILD_TURN_MS = 2200;
+
 const STAGE_HIGHLIGHT_MS = 1800;
 
 function findRotationMove({stickers, previousOrientation, orientation}) {
@@ -67,7 +70,10 @@ export function createStepSegments(step) {
   const {phase, stickers, orientation, completedStage} = step;
   const viewMove = getStepViewMove(step);
   if (viewMove) {
-    return createMoveSegments(getStartFrame(step), viewMove);
+    const skippedSegments = step.skippedStep
+      ? [...createStepSegments(step.skippedStep), createStaticSegment({}, CHILD_TURN_MS)]
+      : [];
+    return [...skippedSegments, ...createMoveSegments(getStartFrame(step), viewMove)];
   }
   const viewStickers = getViewStickers(stickers, orientation);
   if (phase !== 'stageEnd') {

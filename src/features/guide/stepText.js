@@ -10,6 +10,15 @@ const STAGE_PRAISE = {
 
 /** Returns the `{caption, narration}` of `step`, the result of `selectGuideStep`. */
 export function getStepText(step, colorScheme) {
+  const {caption, narration} = getPhaseText(step, colorScheme);
+  if (!step.skippedStep) {
+    return {caption, narration};
+  }
+  const prefix = `${getMoveSentence(getStepViewMove(step.skippedStep))} Then:`;
+  return {caption: `${prefix} ${caption}`, narration: `${prefix} ${narration}`};
+}
+
+function getPhaseText(step, colorScheme) {
   const viewMove = getStepViewMove(step);
   const frontSentence = `${capitalizeText(colorScheme[step.orientation.frontFace])} looks at you.`;
   switch (step.phase) {

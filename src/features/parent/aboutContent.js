@@ -9,7 +9,7 @@ export const PRIVACY_POLICY = [
   },
   {
     title: 'What stays on this device',
-    text: 'Settings, stars, points, the best time, which gesture tips were seen, the latest 500 finished rounds, and the cube of an unfinished guide. Reset progress erases the Academy’s records; removing the app erases everything. On an iPhone or iPad, your own device backup may include this data.',
+    text: 'Settings, stars, points, the best time, which gesture tips were seen, the latest 500 finished rounds, and the cube of an unfinished guide. Reset progress erases the Academy’s records; removing the app erases everything. None of it goes into a cloud backup.',
   },
   {
     title: 'Voice',

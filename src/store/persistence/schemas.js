@@ -106,6 +106,7 @@ const guideSchema = v.pipe(
     phase: v.picklist(GUIDE_PHASES),
     frontFace: frontFaceSchema,
     isReversed: v.boolean(),
+    hasSkippedMove: v.boolean(),
     priorMoveStages: v.array(v.picklist(STAGES)),
   }),
   v.check(

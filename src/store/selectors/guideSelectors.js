@@ -12,7 +12,12 @@ export function getStickersAtIndex({sourceState, moves}, index) {
   return applyMoves(sourceState, moves.slice(0, index));
 }
 
-function getGuideStep(solution, phase, frontFace, isReversed) {
+function getSkippedStep(solution, frontFace, isReversed) {
+  const currentIndex = solution.currentIndex + (isReversed ? 1 : -1);
+  return getGuideStep({...solution, currentIndex}, 'move', frontFace, isReversed, false);
+}
+
+function getGuideStep(solution, phase, frontFace, isReversed, hasSkippedMove) {
   if (!solution) {
     return null;
   }
@@ -24,6 +29,10 @@ function getGuideStep(solution, phase, frontFace, isReversed) {
     move: isReversed ? invertMove(solutionMove) : solutionMove,
     previousOrientation: getGuideOrientation(frontFace),
     orientation: getGuideOrientation(phase === 'rotation' ? solutionMove.frontFace : frontFace),
+    skippedStep:
+      hasSkippedMove && ['rotation', 'move'].includes(phase)
+        ? getSkippedStep(solution, frontFace, isReversed)
+        : null,
     // One move can complete several stages; this is the last of them.
     completedStage:
       phase === 'stageEnd'
@@ -34,7 +43,7 @@ function getGuideStep(solution, phase, frontFace, isReversed) {
 
 /**
  * Returns the current step, or null without a guide. `stickers` is the cube after `move`, which is
- * in the frame of `stickers` and undefined before the first step.
+ * in the frame of `stickers` and undefined before the first step. `skippedStep` is shown first.
  */
 export const selectGuideStep = createSelector(
   [
@@ -42,6 +51,7 @@ export const selectGuideStep = createSelector(
     state => state.guide?.phase,
     state => state.guide?.frontFace,
     state => state.guide?.isReversed,
+    state => state.guide?.hasSkippedMove,
   ],
   getGuideStep,
 );

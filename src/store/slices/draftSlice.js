@@ -1,6 +1,6 @@
 // A draft is a cube being entered. The `entry` draft starts a guide and the `fix` draft corrects a
 // running one, so a correction never overwrites a half-painted cube.
-import {createSlice, original} from '@reduxjs/toolkit';
+import {createSlice, isAnyOf, original} from '@reduxjs/toolkit';
 import {
   SOLVED_STICKERS,
   STANDARD_COLOR_SCHEME,
@@ -10,7 +10,7 @@ import {
   isCenterIndex,
   replaceSticker,
 } from '../../engine';
-import {finishGuide} from './guideSlice';
+import {finishGuide, replaceSolution, startGuide} from './guideSlice';
 
 export const BLANK_STICKERS = STICKER_INDEXES.map(index =>
   isCenterIndex(index) ? SOLVED_STICKERS[index] : UNSET_STICKER,
@@ -60,9 +60,12 @@ export const draftSlice = createSlice({
       drafts.activeId = 'entry';
     },
 
+    /** An unfinished correction of the same `stickers` continues. */
     startFixDraft(drafts, {payload: {stickers, colorScheme}}) {
       drafts.activeId = 'fix';
-      drafts.fix = createDraft(stickers, colorScheme);
+      if (drafts.fix?.sourceState !== stickers) {
+        drafts.fix = {...createDraft(stickers, colorScheme), sourceState: stickers};
+      }
     },
 
     /** Painting a flagged sticker, even with the color that it has, confirms it. */
@@ -78,6 +81,10 @@ export const draftSlice = createSlice({
 
     fillDraft(drafts, {payload: stickers}) {
       editCube(drafts, {stickers, scan: null});
+    },
+
+    loadCube(drafts, {payload: {stickers, colorScheme}}) {
+      editCube(drafts, {stickers, colorScheme, scan: null});
     },
 
     /** Swaps the colors of two centers. Every other sticker keeps the color that it shows. */
@@ -109,7 +116,15 @@ export const draftSlice = createSlice({
       draft.cube = draft.undoStack.pop() ?? draft.cube;
     },
   },
-  extraReducers: builder => builder.addCase(finishGuide, () => initialState),
+  // The child turns the cube from here on, so its draft is out of date. Undo brings it back.
+  extraReducers: builder =>
+    builder
+      .addCase(startGuide, drafts => editCube(drafts, {stickers: BLANK_STICKERS, scan: null}))
+      .addMatcher(isAnyOf(replaceSolution, finishGuide), drafts => ({
+        ...drafts,
+        activeId: 'entry',
+        fix: null,
+      })),
 });
 
 export const {
@@ -118,6 +133,7 @@ export const {
   paintSticker,
   fillDraft,
   swapCenterColors,
+  loadCube,
   loadScan,
   confirmFaceRotations,
   undoEdit,

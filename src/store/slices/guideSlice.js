@@ -5,6 +5,7 @@
 //   stageEnd     look at the finished stage
 //   finalCheck   say whether the cube is solved
 // `frontFace` is the face that the child holds in front; it changes once a rotation is confirmed.
+// `hasSkippedMove` is set when a step button passed a rotation, so that its move was never shown.
 import {createSlice} from '@reduxjs/toolkit';
 import {updateSettings} from './settingsSlice';
 
@@ -23,13 +24,22 @@ function createGuide({solution, colorScheme, playbackSpeed}) {
     phase: 'orientation',
     frontFace: solution.moves[0].frontFace,
     isReversed: false,
+    hasSkippedMove: false,
     // The stage of each move made before the current solution, which a recovery replaced.
     priorMoveStages: [],
   };
 }
 
+function getStepFrontFace(guide) {
+  return guide.solution.moves[getStepMoveIndex(guide)].frontFace;
+}
+
 function enterStep(guide, isReversed) {
   const cancelsPendingMove = guide.phase === 'rotation' && guide.isReversed !== isReversed;
+  guide.hasSkippedMove = guide.phase === 'rotation' && !cancelsPendingMove;
+  if (guide.hasSkippedMove) {
+    guide.frontFace = getStepFrontFace(guide);
+  }
   guide.solution.currentIndex += isReversed ? -1 : 1;
   if (cancelsPendingMove) {
     guide.phase = 'orientation';
@@ -37,8 +47,7 @@ function enterStep(guide, isReversed) {
     return;
   }
   guide.isReversed = isReversed;
-  const {frontFace} = guide.solution.moves[getStepMoveIndex(guide)];
-  guide.phase = frontFace === guide.frontFace ? 'move' : 'rotation';
+  guide.phase = getStepFrontFace(guide) === guide.frontFace ? 'move' : 'rotation';
 }
 
 function enterNextStep(guide) {
@@ -79,7 +88,8 @@ export const guideSlice = createSlice({
     /** The child has done what the phase asks. */
     confirmPhase(guide) {
       if (guide.phase === 'rotation') {
-        guide.frontFace = guide.solution.moves[getStepMoveIndex(guide)].frontFace;
+        guide.frontFace = getStepFrontFace(guide);
+        guide.hasSkippedMove = false;
         guide.phase = 'move';
       } else if (isLastMoveOfStage(guide)) {
         guide.phase = 'stageEnd';

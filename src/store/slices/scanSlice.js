@@ -20,8 +20,7 @@ export const scanSlice = createSlice({
   name: 'scan',
   initialState,
   reducers: {
-    /** Continues an incomplete scan, or starts a new one. */
-    openScan: scan => (scan.captures.includes(null) ? scan : initialState),
+    resetScan: () => initialState,
 
     openScanStep(scan, {payload: stepIndex}) {
       scan.stepIndex = stepIndex;
@@ -39,6 +38,9 @@ export const scanSlice = createSlice({
 
     correctCapture(scan, {payload: {captureIndex, cellIndex, colorName}}) {
       scan.captures[captureIndex].corrections[cellIndex] = colorName;
+      if (captureIndex === scan.stepIndex && scan.pendingCapture) {
+        scan.pendingCapture.corrections[cellIndex] = colorName;
+      }
     },
 
     retakeCapture(scan) {
@@ -61,7 +63,7 @@ export const scanSlice = createSlice({
     ),
 });
 
-export const {openScan, openScanStep, reviewCapture, cycleCellColor, retakeCapture} =
+export const {resetScan, openScanStep, reviewCapture, cycleCellColor, retakeCapture} =
   scanSlice.actions;
 
 export const selectScan = state => state.scan;
@@ -79,10 +81,13 @@ export function acceptCapture() {
   };
 }
 
-/** Reopens a capture of the complete scan. Stickers repainted since then become corrections. */
-export function reopenCapture(captureIndex) {
+/** Turns the stickers repainted since a complete scan into corrections, so a retake keeps them. */
+export function importRepaintedStickers() {
   return (dispatch, getState) => {
     const {stickers, colorScheme, scan} = selectDraftCube(getState());
+    if (!scan || !selectIsScanComplete(getState())) {
+      return;
+    }
     for (const index of STICKER_INDEXES.filter(index => stickers[index] !== scan.stickers[index])) {
       dispatch(
         scanSlice.actions.correctCapture({
@@ -91,6 +96,5 @@ export function reopenCapture(captureIndex) {
         }),
       );
     }
-    dispatch(openScanStep(captureIndex));
   };
 }

@@ -14,8 +14,7 @@ import {
 import {STICKER_GEOMETRY, getViewStickers} from '../../../engine';
 import {useNarration} from '../../../hooks';
 import {
-  fillDraft,
-  openScan,
+  loadCube,
   selectDraftCube,
   selectGuide,
   selectGuideStep,
@@ -30,6 +29,7 @@ const INCORRECT_MOVE_LABELS = {
   skipped: 'Not turned yet',
   repeated: 'Turned twice',
   incomplete: 'Turned only once',
+  incompleteInverse: 'Turned once the other way',
   oppositeLayer: 'Turned the other side',
   rotationSkipped: 'Turned before the spin',
 };
@@ -49,16 +49,11 @@ export function IncorrectMovePicker({isBusy, onSelectFace, onDone}) {
     `No problem! Hold ${frontColor} toward you, with ${colorScheme.U} on top. ${QUESTION}`,
   );
 
-  function scanAgain() {
-    dispatch(openScan());
-    navigation.navigate('Scan');
-  }
-
   const choices = incorrectMoves.map(({kind, stickers}) => ({
     label: INCORRECT_MOVE_LABELS[kind],
     viewStickers: getViewStickers(stickers, orientation),
     isSelected: stickers === cube.stickers,
-    onPress: () => dispatch(fillDraft(stickers)),
+    onPress: () => dispatch(loadCube({stickers, colorScheme})),
   }));
   const orientationChips = <OrientationChips frontColor={frontColor} topColor={colorScheme.U} />;
 
@@ -97,7 +92,7 @@ export function IncorrectMovePicker({isBusy, onSelectFace, onDone}) {
                   title="Scan again"
                   icon="camera"
                   variant="secondary"
-                  onPress={scanAgain}
+                  onPress={() => navigation.navigate('Scan')}
                 />
               </Row>
             </View>

@@ -1,14 +1,24 @@
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {Button, PictureTile, Screen, ScreenHeader, TileIllustration} from '../../../components';
+import {
+  Button,
+  ConfirmSheet,
+  PictureTile,
+  Screen,
+  ScreenHeader,
+  TileIllustration,
+} from '../../../components';
 import {useNarration} from '../../../hooks';
-import {activateEntryDraft, openScan, selectCameraAccess} from '../../../store';
+import {activateEntryDraft, resetScan, selectCameraAccess, selectScan} from '../../../store';
 import {CAMERA_NOTICES} from '../cameraNotices';
 import {FIRST_EDITOR_FACE} from '../editorFaces';
 
 export function InputChoiceScreen({navigation}) {
   const dispatch = useDispatch();
   const cameraAccess = useSelector(selectCameraAccess);
+  const hasCaptures = useSelector(state => selectScan(state).captures.some(Boolean));
+  const [isConfirmingScan, setIsConfirmingScan] = useState(false);
   const isScanDisabled = cameraAccess === 'denied' || cameraAccess === 'missing';
   const disabledReason = CAMERA_NOTICES[cameraAccess]?.title;
 
@@ -20,8 +30,13 @@ export function InputChoiceScreen({navigation}) {
 
   function openInputScreen(routeName, params) {
     dispatch(activateEntryDraft());
-    dispatch(openScan());
+    setIsConfirmingScan(false);
     navigation.navigate(routeName, params);
+  }
+
+  function startNewScan() {
+    dispatch(resetScan());
+    openInputScreen('Scan');
   }
 
   return (
@@ -37,7 +52,7 @@ export function InputChoiceScreen({navigation}) {
             subtitle={isScanDisabled ? disabledReason : 'Take six pictures'}
             isDisabled={isScanDisabled}
             disabledOpacity={1}
-            onPress={() => openInputScreen('Scan')}>
+            onPress={hasCaptures ? () => setIsConfirmingScan(true) : startNewScan}>
             <TileIllustration name="camera" style={isScanDisabled && styles.disabledPicture} />
           </PictureTile>
           {cameraAccess === 'denied' && (
@@ -59,6 +74,18 @@ export function InputChoiceScreen({navigation}) {
           onPress={() => openInputScreen('Editor', {face: FIRST_EDITOR_FACE})}>
           <TileIllustration name="palette" />
         </PictureTile>
+      }
+      sheet={
+        isConfirmingScan && (
+          <ConfirmSheet
+            illustration="camera"
+            title="Same cube as before?"
+            message="If you have not turned it, we can go on from there."
+            confirm={{title: 'New', icon: 'plus', onPress: startNewScan}}
+            cancel={{title: 'Same', icon: 'play', onPress: () => openInputScreen('Scan')}}
+            onClose={() => setIsConfirmingScan(false)}
+          />
+        )
       }
     />
   );

@@ -5,7 +5,7 @@ import {ConfirmSheet, CubeNet, Screen, ScreenHeader} from '../../../components';
 import {STICKER_GEOMETRY, getCenterIndex} from '../../../engine';
 import {
   confirmFaceRotations,
-  reopenCapture,
+  openScanStep,
   selectDraftCube,
   selectGuide,
   selectIsFixDraft,
@@ -36,7 +36,7 @@ export function ReviewScreen({navigation}) {
 
   function openFace(face) {
     if (cube.scan && isScanComplete) {
-      dispatch(reopenCapture(cube.scan.sources[getCenterIndex(face)].captureIndex));
+      dispatch(openScanStep(cube.scan.sources[getCenterIndex(face)].captureIndex));
       navigation.popTo('Scan');
     } else {
       navigation.popTo('Editor', {face});

@@ -1,17 +1,21 @@
-import {useState} from 'react';
-import {useSelector} from 'react-redux';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
 import {Button} from '../../../components';
-import {selectCameraAccess} from '../../../store';
+import {importRepaintedStickers, selectCameraAccess} from '../../../store';
 import {CAMERA_NOTICES} from '../cameraNotices';
 import {CameraNotice} from '../components/CameraNotice';
 import {FaceScanner} from '../components/FaceScanner';
 import {useFaceCapture} from '../hooks/useFaceCapture';
 
 export function ScanScreen({navigation}) {
+  const dispatch = useDispatch();
   const cameraAccess = useSelector(selectCameraAccess);
   const faceCapture = useFaceCapture();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const {problem} = faceCapture;
+
+  useFocusEffect(useCallback(() => dispatch(importRepaintedStickers()), [dispatch]));
 
   function retryWithTorch() {
     setIsTorchOn(true);

@@ -72,6 +72,29 @@ test('a face reopens from Cube Review', async () => {
   expect(getButton('Square, row 2, column 2: red')).toBeOnTheScreen();
 });
 
+test('a sticker repainted after the scan survives accepting a face again', async () => {
+  const {camera} = await openScan();
+  await scanFaces(camera, {stickers: SOLVED_STICKERS});
+  await tapButtons(
+    'Change colors',
+    /^Flat cube, blue side, row 2, column 2/,
+    /^Blue side, row 1, column 1/,
+    'Back',
+    'Accept',
+  );
+  expect(getButton(/^Flat cube, blue side, row 1, column 1: white/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Same', 'Side 2 of 6'],
+  ['New', 'Side 1 of 6'],
+])('returning to a started scan with "%s" shows %s', async (answer, title) => {
+  const {camera} = await openScan();
+  await scanFaces(camera, {orientations: [SCAN_STEPS[0]]});
+  await tapButtons('Back', 'Scan', answer);
+  expect(screen.getByText(title)).toBeOnTheScreen();
+});
+
 test('a scan survives resizing the window', async () => {
   const {camera, store} = await openScan();
   await captureFace(camera, SCAN_STEPS[0]);

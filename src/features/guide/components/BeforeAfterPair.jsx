@@ -4,8 +4,13 @@ import {getFinalChanges} from '../../../scene';
 
 /** Stands in for the animation of `segments` when Reduce Motion is on. */
 export function BeforeAfterPair({segments, caption, colorScheme}) {
+  // A step that first shows a skipped move has two arrows.
+  const [firstFrame, secondFrame] = segments
+    .map(segment => segment.getChanges(0))
+    .filter(frame => frame.arrowMove);
   const frames = {
-    [`Before, with an arrow: ${caption}`]: segments[0].getChanges(0),
+    [`Before, with an arrow: ${caption}`]: firstFrame,
+    ...(secondFrame && {Then: secondFrame}),
     After: {...getFinalChanges(segments), arrowMove: null},
   };
   return (

@@ -6,10 +6,10 @@ import {selectGuide, selectGuideStep, startFixDraft} from '../../../store';
 export function useGuideFix() {
   const store = useStore();
   const navigation = useNavigation();
-  return routeName => {
+  return (routeName, params) => {
     const {stickers} = selectGuideStep(store.getState());
     const {colorScheme} = selectGuide(store.getState());
     store.dispatch(startFixDraft({stickers, colorScheme}));
-    navigation.navigate(routeName);
+    navigation.navigate(routeName, params);
   };
 }

@@ -48,6 +48,26 @@ test('Cancel leaves the guide as it was', async () => {
   expect(selectGuide(store.getState())).toBe(guide);
 });
 
+test('a picture restores the color scheme that it was drawn in', async () => {
+  const {store} = await openGuide(PLAIN_STEP);
+  await tapButtons('Fix', 'Paint', 'More ways to paint', 'My cube’s colors are different');
+  await tapButtons(
+    'Right middle: red',
+    'Left middle: orange',
+    'Close',
+    'Back',
+    'Turned twice',
+    'Done',
+  );
+  expect(selectGuide(store.getState()).colorScheme.R).toBe('red');
+});
+
+test('an unfinished correction is kept for the same step', async () => {
+  await openGuide(PLAIN_STEP);
+  await tapButtons('Fix', 'Turned twice', 'Cancel', 'Fix');
+  expect(getButton('Turned twice')).toBeSelected();
+});
+
 test('Scan again continues from the scanned cube', async () => {
   const {store, camera} = await openGuide(PLAIN_STEP);
   const stickers = applyMoves(SOLUTION.sourceState, parseMoves("B D' L"));
@@ -65,7 +85,7 @@ test('a correction to a solved cube asks the final question', async () => {
 
 test.each([
   ['Scan', 'Take picture'],
-  ['Paint', 'Done'],
+  ['Paint', 'Next side'],
 ])('"Not yet" at the end offers %s', async (choice, expectedButton) => {
   await openGuide(STEP_COUNT);
   await tapButtons('Yes', 'Not yet', choice);

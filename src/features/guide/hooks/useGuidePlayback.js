@@ -4,11 +4,8 @@ import {useDispatch} from 'react-redux';
 import {useIsAppActive, useNarration, useSound, useTimeout} from '../../../hooks';
 import {getTotalDurationMs, scaleSegmentSpeed, useSceneController} from '../../../scene';
 import {confirmPhase} from '../../../store';
-import {createStepSegments, getStepViewMove} from '../stepAnimation';
+import {CHILD_TURN_MS, createStepSegments, getStepViewMove} from '../stepAnimation';
 import {getStepText} from '../stepText';
-
-// The time that Play leaves the child for each quarter turn, after showing it.
-const CHILD_TURN_MS = 2200;
 
 const PHASE_SOUNDS = {move: 'turn', rotation: 'turn', stageEnd: 'stage'};
 

@@ -18,6 +18,22 @@ test.each([
   expect(screen.getByText(`Step ${stepNumber} of ${STEP_COUNT}`)).toBeOnTheScreen();
 });
 
+test('the editor is blank for a new cube', async () => {
+  const {store} = await renderApp();
+  await act(async () => store.dispatch(fillDraft(OTHER_STICKERS)));
+  await tapButtons(
+    'Solve My Cube',
+    'Manual',
+    'Done',
+    'Start Guide',
+    'Back',
+    'Solve My Cube',
+    'New cube',
+    'Manual',
+  );
+  expect(screen.getByRole('radio', {name: 'Red, 1 of 9'})).toBeOnTheScreen();
+});
+
 test('"Neither one" continues from a corrected cube', async () => {
   await openGuide(PLAIN_STEP);
   await tapButtons('Back', 'Solve My Cube', 'Continue', 'Neither one', 'Turned twice', 'Done');

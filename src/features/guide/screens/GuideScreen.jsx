@@ -8,7 +8,6 @@ import {
   ScrollColumn,
   useWindowLayout,
 } from '../../../components';
-import {useDoubleTapGuard} from '../../../hooks';
 import {CubeCanvas, SceneViewport} from '../../../scene';
 import {
   advanceStep,
@@ -29,11 +28,11 @@ import {StepCaption} from '../components/StepCaption';
 import {StepQuestion} from '../components/StepQuestion';
 import {useGuideFix} from '../hooks/useGuideFix';
 import {useGuidePlayback} from '../hooks/useGuidePlayback';
+import {useStepTapGuard} from '../hooks/useStepTapGuard';
 
 function GuidePlayer({guide, onFinish}) {
   const {colorScheme, playbackSpeed, phase} = guide;
   const dispatch = useDispatch();
-  const guardTap = useDoubleTapGuard();
   const openFix = useGuideFix();
   const {isSplit} = useWindowLayout();
   const step = useSelector(selectGuideStep);
@@ -42,6 +41,10 @@ function GuidePlayer({guide, onFinish}) {
   const [isChoosingCorrection, setIsChoosingCorrection] = useState(false);
   const progress = getGuideProgress(guide);
   const isFinalCheck = phase === 'finalCheck';
+  const confirmStep = useStepTapGuard(
+    step,
+    isFinalCheck ? onFinish : () => dispatch(confirmPhase()),
+  );
   useKeepAwake(undefined, {suppressDeactivateWarnings: true});
 
   function moveOneStep(action) {
@@ -51,7 +54,7 @@ function GuidePlayer({guide, onFinish}) {
 
   function chooseCorrection(routeName) {
     setIsChoosingCorrection(false);
-    openFix(routeName);
+    openFix(routeName, {face: guide.frontFace});
   }
 
   const instruction = (
@@ -103,7 +106,7 @@ function GuidePlayer({guide, onFinish}) {
           <StepQuestion
             phase={phase}
             onFix={isFinalCheck ? () => setIsChoosingCorrection(true) : () => openFix('Editor')}
-            onConfirm={guardTap(isFinalCheck ? onFinish : () => dispatch(confirmPhase()))}
+            onConfirm={confirmStep}
           />
         </ScrollColumn>
       }

@@ -65,6 +65,13 @@ test('Ready after a rotation shows the move of the same step', async () => {
   expect(screen.getByText('Did your cube match?')).toBeOnTheScreen();
 });
 
+test('Step forward past a rotation still asks for the move that it skipped', async () => {
+  await openGuide(STEP_BEFORE_ROTATION);
+  await tapButtons('Step forward', 'Step forward');
+  expect(getCounter(STEP_BEFORE_ROTATION + 2)).toBeOnTheScreen();
+  expect(screen.getByText(/^(Right|Left|Top|Bottom|Front) .*\. Then: /)).toBeOnTheScreen();
+});
+
 test('Yes ignores a second tap within 500 ms', async () => {
   await openGuide(PLAIN_STEP);
   await pressButton('Yes');
@@ -109,6 +116,14 @@ describe('Play', () => {
     await advanceTime(durationMs - 1);
     expect(getCounter(PLAIN_STEP)).toBeOnTheScreen();
     await advanceTime(1);
+    expect(getCounter(PLAIN_STEP + 1)).toBeOnTheScreen();
+  });
+
+  test('ignores a Yes that comes just after it advanced', async () => {
+    await openGuide(PLAIN_STEP);
+    await pressButton('Play');
+    await advanceTime(3650);
+    await pressButton('Yes');
     expect(getCounter(PLAIN_STEP + 1)).toBeOnTheScreen();
   });
 
