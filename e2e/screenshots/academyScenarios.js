@@ -49,7 +49,7 @@ export const ACADEMY_SCENARIOS = {
     await page.evaluate(() => {
       WebGL2RenderingContext.prototype.createProgram = null;
     });
-    await tapButtons(page, 'Academy', 'Free Play');
+    await tapButtons(page, 'Solve My Cube', 'Manual', 'More ways to paint', 'Solved cube', 'Done');
     await getButton(page, 'Home').waitFor();
     await captureScreen('error');
   },

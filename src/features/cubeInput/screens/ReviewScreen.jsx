@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {ConfirmSheet, CubeNet, Screen, ScreenHeader} from '../../../components';
+import {CubeNet, Screen, ScreenHeader} from '../../../components';
 import {STICKER_GEOMETRY, getCenterIndex} from '../../../engine';
 import {
   confirmFaceRotations,
@@ -11,6 +11,7 @@ import {
   selectIsFixDraft,
   selectIsScanComplete,
 } from '../../../store';
+import {ReplaceGuideSheet} from '../components/ReplaceGuideSheet';
 import {ReviewCube} from '../components/ReviewCube';
 import {ReviewOutcome} from '../components/ReviewOutcome';
 import {StickerConfirmationSheet} from '../components/StickerConfirmationSheet';
@@ -99,13 +100,7 @@ export function ReviewScreen({navigation}) {
       />
     ),
     replaceGuide: (
-      <ConfirmSheet
-        illustration="bookmark"
-        title="Start with this cube?"
-        message="Your other cube is not finished yet. We will forget where it was."
-        confirm={{title: 'Start', icon: 'play', onPress: () => launchGuide(solution)}}
-        cancel={{title: 'Keep it', icon: 'bookmark', onPress: closeSheet}}
-      />
+      <ReplaceGuideSheet onReplace={() => launchGuide(solution)} onClose={closeSheet} />
     ),
   };
 
