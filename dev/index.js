@@ -1,7 +1,12 @@
-import {Platform} from 'react-native';
+// The development entry point for a phone.
+import {DevSettings} from 'react-native';
+import {createDeviceServices} from '../src/services/deviceServices';
+import {TIP_STORE_BEHAVIORS, createFakeTipStore} from './fakeTipStore';
+import {registerApp} from './registerApp';
 
-if (Platform.OS === 'web') {
-  require('./browser/startPreview');
-} else {
-  require('./startOnPhone');
+const tipStore = createFakeTipStore();
+for (const behavior of TIP_STORE_BEHAVIORS) {
+  DevSettings.addMenuItem(`Tip store: ${behavior}`, () => tipStore.setBehavior(behavior));
 }
+
+registerApp({...createDeviceServices(), tipStore});
